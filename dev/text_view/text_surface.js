@@ -253,16 +253,29 @@ export class TextSurface {
   scrollToAnchor(anchor) {
     this.anchor = anchor;
     if (this.isLayoutCurrent()) {
-      this.layout.scrollToAnchor(anchor);
+      const offset = clampOffset(anchor.offset, this.view.state.doc.length);
+      this.layout.scrollToAnchor({...anchor, offset});
     }
   }
 
   revealOffset(offset, alignment) {
     if (this.isLayoutCurrent()) {
-      this.layout.revealOffset(offset, alignment);
+      const {length} = this.view.state.doc;
+      this.layout.revealOffset(clampOffset(offset, length), alignment);
+      this.anchor = this.layout.getCursorAnchor();
     } else {
       this.pendingReveal = {offset, alignment};
     }
+  }
+
+  /** Scrolls as little as shows a part of the selection. */
+  revealSelection() {
+    const {start, end} = this.getSelection();
+    const topOffset =
+      start < end && this.isLayoutCurrent()
+        ? this.layout.getTopAnchor().offset
+        : start;
+    this.revealOffset(Math.max(start, Math.min(topOffset, end)), 'nearest');
   }
 
   handleResize() {
@@ -383,7 +396,7 @@ export class TextSurface {
         screenTop,
       });
     } else {
-      this.revealOffset(this.view.state.selection.main.head, 'nearest');
+      this.revealSelection();
     }
   }
 
@@ -411,10 +424,7 @@ export class TextSurface {
   }
 
   scrollToCharacterIndex({index, alignment}) {
-    this.revealOffset(
-      clampOffset(index, this.view.state.doc.length),
-      alignment,
-    );
+    this.revealOffset(index, alignment);
   }
 
   setDecorations({documentVersion, ranges}) {
