@@ -19,7 +19,6 @@ const DEVICE_PACKAGES = [
 /** ES modules that are imported by path, and are served without bundling. */
 const UNBUNDLED_PACKAGES = [
   '@exodus/bytes',
-  'entities',
   'lucide-react-native',
   'unicode-name',
   'unicode-segmenter',
