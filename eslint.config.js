@@ -29,6 +29,7 @@ module.exports = [
     files: ['dev/**', 'test/**', 'bench/**', '*.config.*'],
     languageOptions: {globals: {...globals.node, ...globals.browser}},
   },
+  {files: ['test/**'], languageOptions: {globals: globals.jest}},
   {
     files: ['src/**'],
     rules: {

@@ -1,0 +1,5 @@
+export class Find {
+  getVisibleMatches() {
+    return {ranges: [], current: null};
+  }
+}

@@ -1,0 +1,166 @@
+import {runInAction} from 'mobx';
+import {changeEncoding, encodeFile, ENCODINGS} from '../text/encoding';
+import {getLanguageForFileName, LANGUAGES} from '../text/languages/catalog';
+import {Emitter} from '../utils/emitter';
+
+/** Returns the tab's name, with its language's extension if it is untitled. */
+export function getFileName({file, untitledName, language}) {
+  const extension = LANGUAGES[language].extensions[0] ?? 'txt';
+  return file?.displayName ?? `${untitledName}.${extension}`;
+}
+
+/** Removes what would make `name` a path. */
+function sanitizeFileName(name) {
+  return name.trim().replace(/[/:]/g, '-').replace(/^\.+$/, '');
+}
+
+/** Save and Save As. Both resolve to whether the file was written. */
+export class Saver {
+  /** Emits the tab after each successful save. */
+  saves = new Emitter();
+
+  constructor({platform, workspace, editor, loader, recents, toast}) {
+    this.files = platform.files;
+    this.dialogs = platform.dialogs;
+    this.workspace = workspace;
+    this.editor = editor;
+    this.loader = loader;
+    this.recents = recents;
+    this.toast = toast;
+  }
+
+  saveTab(tab) {
+    if (!tab.file) {
+      return this.saveTabAs(tab);
+    }
+    return this.writeTab(tab, bytes =>
+      this.files.writeFile(tab.file.fileRef, bytes, {
+        expectedHash: tab.savedHash,
+      }),
+    );
+  }
+
+  async saveTabAs(tab) {
+    const defaultName = getFileName(tab);
+    const name = await this.dialogs.prompt({
+      title: 'Save As',
+      message: 'Name the file, then choose where to keep it.',
+      defaultValue: defaultName,
+      confirmTitle: 'Save',
+    });
+    if (name === null) {
+      return false;
+    }
+    const fileName = sanitizeFileName(name) || defaultName;
+    const isSaved = await this.writeTab(tab, bytes =>
+      this.files.exportFile(fileName, bytes),
+    );
+    if (isSaved) {
+      tab.update({language: getLanguageForFileName(tab.displayName)});
+      this.releaseOtherTab(tab);
+      this.recents.addFile(tab.file);
+    }
+    return isSaved;
+  }
+
+  showSaveFailure(tab) {
+    this.toast.show({
+      message: "Couldn't save – choose a location",
+      detail: tab === this.workspace.activeTab ? null : tab.displayName,
+      action: {title: 'Save As', onPress: () => this.saveTabAs(tab)},
+      isPersistent: true,
+      subject: tab,
+    });
+  }
+
+  /** `write(bytes)` resolves to `{file, hash}`, or to null when cancelled. */
+  writeTab(tab, write) {
+    return tab.fileQueue.run(async () => {
+      try {
+        const encoded = await this.encodeTab(tab);
+        const result = encoded && (await write(encoded.bytes));
+        if (result) {
+          this.finishSave(tab, encoded, result);
+        }
+        return Boolean(result);
+      } catch (error) {
+        await this.handleWriteError(tab, error);
+        return false;
+      }
+    });
+  }
+
+  /** Resolves to `{content, bytes}`, or to null if the user keeps an encoding that fails. */
+  async encodeTab(tab) {
+    await this.editor.flush(tab);
+    tab.history.closeGroup();
+    const content = {document: tab.document, format: tab.format};
+    try {
+      return {content, bytes: encodeFile(content)};
+    } catch (error) {
+      if (error.code !== 'unmappable') {
+        throw error;
+      }
+      return (await this.offerUtf8(tab)) ? this.encodeTab(tab) : null;
+    }
+  }
+
+  async offerUtf8(tab) {
+    const {title} = ENCODINGS[tab.format.encoding];
+    const choice = await this.dialogs.choose({
+      title: 'Save as UTF-8?',
+      message: `“${tab.displayName}” has characters that ${title} can't store.`,
+      buttons: [
+        {id: 'cancel', title: 'Cancel', style: 'cancel'},
+        {id: 'convert', title: 'Use UTF-8', style: 'default'},
+      ],
+    });
+    if (choice === 'convert') {
+      tab.update({format: changeEncoding(tab.format, 'utf8')});
+    }
+    return choice === 'convert';
+  }
+
+  finishSave(tab, {content, bytes}, {file, hash}) {
+    runInAction(() => {
+      tab.update({file});
+      tab.markSaved({content, hash, byteCount: bytes.length});
+    });
+    this.toast.dismissSubject(tab);
+    this.saves.emit(tab);
+  }
+
+  async handleWriteError(tab, error) {
+    if (error.code === 'conflict') {
+      await this.loader.reconcileTab(tab);
+    }
+    if (tab.conflict && error.code === 'conflict') {
+      this.workspace.activateTab(tab);
+      this.toast.show({
+        message: 'Not saved – choose which version to keep',
+        subject: tab,
+      });
+    } else if (tab.isDirty || error.code !== 'conflict') {
+      this.showSaveFailure(tab);
+    }
+  }
+
+  /** Save As replaced the file of another tab, whose unsaved text must survive. */
+  releaseOtherTab(tab) {
+    const other = this.workspace.tabs.find(
+      candidate => candidate !== tab && candidate.file?.path === tab.file.path,
+    );
+    if (other?.isDirty) {
+      other.update({
+        untitledName: `${other.displayName} (unsaved)`,
+        file: null,
+        savedContent: null,
+        savedHash: null,
+        conflict: null,
+        fileError: null,
+      });
+    } else if (other) {
+      this.workspace.removeTab(other);
+    }
+  }
+}

@@ -1,0 +1,5 @@
+export class Sync {
+  async restore() {}
+
+  start() {}
+}

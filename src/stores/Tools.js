@@ -1,0 +1,3 @@
+export class Tools {
+  async restore() {}
+}
