@@ -1,0 +1,32 @@
+import {createContext, useContext} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {WIDE_LAYOUT_MIN_WIDTH} from '../theme/metrics';
+
+export const StoresContext = createContext(null);
+export const ThemeContext = createContext(null);
+
+/** Returns every store by name, and `platform`. */
+export function useStores() {
+  return useContext(StoresContext);
+}
+
+/** Returns `{scheme, colors, syntax}`. */
+export function useTheme() {
+  return useContext(ThemeContext);
+}
+
+export function useIsWide() {
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** Returns a hook for the style sheet `createStyles(theme)`, built once per theme. */
+export function createStylesHook(createStyles) {
+  const styleSheets = new WeakMap();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!styleSheets.has(theme)) {
+      styleSheets.set(theme, StyleSheet.create(createStyles(theme)));
+    }
+    return styleSheets.get(theme);
+  };
+}

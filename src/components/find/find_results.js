@@ -1,0 +1,3 @@
+export function FindResults() {
+  return null;
+}

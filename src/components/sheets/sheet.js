@@ -1,0 +1,109 @@
+import {observer} from 'mobx-react';
+import {useEffect, useRef} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {RADIUS, SCREEN_MARGIN} from '../../theme/metrics';
+import {createStylesHook, useIsWide, useStores, useTheme} from '../context';
+
+const WIDE_SHEET_WIDTH = 480;
+const TOP_GAP = 8;
+const HANDLE_HEIGHT = 13;
+const SPRING = {duration: 200, dampingRatio: 1};
+
+/**
+ * The bottom sheet of the panel `name`. It stays above the keyboard, and mounts
+ * `children` only while it is on screen. `isTall` fixes its height.
+ */
+export const Sheet = observer(function Sheet({name, label, isTall, children}) {
+  const styles = useStyles();
+  const {colors, scheme} = useTheme();
+  const {panels, keyboard, editor} = useStores();
+  const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const isWide = useIsWide();
+  const isMotionReduced = useReducedMotion();
+  const sheetRef = useRef(null);
+  const isOpen = panels.isOpen(name);
+
+  useEffect(() => {
+    if (isOpen) {
+      editor.blur();
+      sheetRef.current.show();
+    } else if (sheetRef.current.isOpen()) {
+      sheetRef.current.hide();
+    }
+  }, [editor, isOpen]);
+
+  const maxHeight = height - insets.top - TOP_GAP - HANDLE_HEIGHT;
+  const tallHeight = Math.max(height * 0.8, 480 + keyboard.height);
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      isModal={false}
+      animated={!isMotionReduced}
+      openAnimationConfig={SPRING}
+      gestureEnabled
+      enableGesturesInScrollView={false}
+      keyboardHandlerEnabled={false}
+      useBottomSafeAreaPadding={false}
+      overlayColor={colors.backdrop}
+      defaultOverlayOpacity={scheme === 'dark' ? 0.45 : 0.3}
+      backdropProps={{accessible: false, focusable: false}}
+      containerStyle={isWide ? styles.wideContainer : styles.container}
+      indicatorStyle={styles.handle}
+      onBeforeClose={() => panels.close(name)}
+      // The panel can reopen while the sheet is still closing.
+      onClose={() =>
+        setTimeout(() => panels.isOpen(name) && sheetRef.current?.show())
+      }>
+      <View
+        role="dialog"
+        aria-label={label}
+        aria-modal
+        onAccessibilityEscape={() => panels.close(name)}
+        style={[
+          {maxHeight, paddingBottom: Math.max(keyboard.height, insets.bottom)},
+          isTall && {height: tallHeight},
+        ]}>
+        {children}
+      </View>
+    </ActionSheet>
+  );
+});
+
+/** The scrolling part of a sheet, between its header and any pinned footer. */
+export function SheetBody({children, ...props}) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      style={styles.body}
+      contentContainerStyle={styles.bodyContent}
+      {...props}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) => {
+  const container = {
+    backgroundColor: colors.toolbarBackground,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  };
+  return {
+    container,
+    wideContainer: {...container, width: WIDE_SHEET_WIDTH},
+    handle: {
+      backgroundColor: colors.border,
+      height: 5,
+      marginBottom: 0,
+      marginTop: HANDLE_HEIGHT - 5,
+      width: 36,
+    },
+    body: {flexGrow: 1, flexShrink: 1},
+    bodyContent: {gap: 12, paddingBottom: 12, paddingHorizontal: SCREEN_MARGIN},
+  };
+});

@@ -1,0 +1,3 @@
+export function ToolsSheet() {
+  return null;
+}
