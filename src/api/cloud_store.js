@@ -1,3 +1,4 @@
+import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {subscribeToModule} from './native_events';
 
 const MAX_KEY_BYTE_COUNT = 64;
@@ -20,7 +21,7 @@ export function createCloudStore(cloudModule) {
 
     async set(key, value) {
       // The native store raises an exception for a longer key.
-      if (new TextEncoder().encode(key).length > MAX_KEY_BYTE_COUNT) {
+      if (utf8fromString(key).length > MAX_KEY_BYTE_COUNT) {
         throw new RangeError(`key ${key} exceeds ${MAX_KEY_BYTE_COUNT} bytes`);
       }
       await (value === null

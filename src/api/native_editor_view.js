@@ -14,7 +14,8 @@ export const COMMAND_NAMES = [
   'blur',
 ];
 
-export const editorCommands = codegenNativeCommands({
+// React Native's Babel preset requires this export name.
+export const Commands = codegenNativeCommands({
   supportedCommands: COMMAND_NAMES,
 });
 

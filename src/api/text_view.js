@@ -1,10 +1,6 @@
 import {useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  COMMAND_NAMES,
-  editorCommands,
-  NativeEditorView,
-} from './native_editor_view';
+import {COMMAND_NAMES, Commands, NativeEditorView} from './native_editor_view';
 import {createTextStyle, encodeCommandArguments} from './text_view_messages';
 
 const EVENT_NAMES = [
@@ -28,7 +24,7 @@ function createCommands(nativeRef) {
       (commandArguments = {}) => {
         if (nativeRef.current) {
           const encodedArguments = encodeCommandArguments(commandArguments);
-          editorCommands[name](nativeRef.current, encodedArguments);
+          Commands[name](nativeRef.current, encodedArguments);
         }
       },
     ]),
