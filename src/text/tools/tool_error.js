@@ -1,0 +1,2 @@
+/** A refusal to run a tool. `message` is shown to the user as it is. */
+export class ToolError extends Error {}
