@@ -11,10 +11,27 @@ const WIDE_SHEET_WIDTH = 480;
 const TOP_GAP = 8;
 const HANDLE_HEIGHT = 13;
 const SPRING = {duration: 200, dampingRatio: 1};
+const COMPACT_HEIGHT = 420;
+const MINIMAL_HEIGHT = 260;
+
+function useMaxHeight() {
+  const {height} = useWindowDimensions();
+  return height - useSafeAreaInsets().top - TOP_GAP - HANDLE_HEIGHT;
+}
+
+/** Classifies the height that the keyboard leaves to a sheet. Call it in an observer. */
+export function useSheetSpace() {
+  const height = useMaxHeight() - useStores().keyboard.height;
+  return {
+    isCompact: height < COMPACT_HEIGHT,
+    isMinimal: height < MINIMAL_HEIGHT,
+  };
+}
 
 /**
  * The bottom sheet of the panel `name`. It stays above the keyboard, and mounts
- * `children` only while it is on screen. `isTall` fixes its height.
+ * `children` only while it is on screen. `isTall` fixes its height. Closing
+ * gives the focus back to the editor, if it had it.
  */
 export const Sheet = observer(function Sheet({name, label, isTall, children}) {
   const styles = useStyles();
@@ -22,13 +39,16 @@ export const Sheet = observer(function Sheet({name, label, isTall, children}) {
   const {panels, keyboard, editor} = useStores();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
+  const maxHeight = useMaxHeight();
   const isWide = useIsWide();
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef(null);
+  const wasEditorFocused = useRef(false);
   const isOpen = panels.isOpen(name);
 
   useEffect(() => {
     if (isOpen) {
+      wasEditorFocused.current = editor.isFocused;
       editor.blur();
       sheetRef.current.show();
     } else if (sheetRef.current.isOpen()) {
@@ -36,7 +56,15 @@ export const Sheet = observer(function Sheet({name, label, isTall, children}) {
     }
   }, [editor, isOpen]);
 
-  const maxHeight = height - insets.top - TOP_GAP - HANDLE_HEIGHT;
+  const handleClose = () => {
+    // The panel can reopen while the sheet is still closing.
+    if (panels.isOpen(name)) {
+      sheetRef.current?.show();
+    } else if (wasEditorFocused.current && !panels.hasModalPanel) {
+      editor.focus();
+    }
+  };
+
   const tallHeight = Math.max(height * 0.8, 480 + keyboard.height);
   return (
     <ActionSheet
@@ -54,10 +82,7 @@ export const Sheet = observer(function Sheet({name, label, isTall, children}) {
       containerStyle={isWide ? styles.wideContainer : styles.container}
       indicatorStyle={styles.handle}
       onBeforeClose={() => panels.close(name)}
-      // The panel can reopen while the sheet is still closing.
-      onClose={() =>
-        setTimeout(() => panels.isOpen(name) && sheetRef.current?.show())
-      }>
+      onClose={() => setTimeout(handleClose)}>
       <View
         role="dialog"
         aria-label={label}

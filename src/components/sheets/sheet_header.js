@@ -2,19 +2,33 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import {TOUCH_TARGET_SIZE} from '../../theme/metrics';
+import {useIsWide} from '../context';
 import {IconButton} from '../controls/icon_button';
 import {Label} from '../controls/label';
 
-export function SheetHeader({title, subtitle, onBack, onClose}) {
+/** `action` is a trailing control. It replaces Close when narrow. */
+export function SheetHeader({
+  title,
+  subtitle,
+  action,
+  isCompact,
+  onBack,
+  onClose,
+}) {
+  const hasCloseButton = useIsWide() || !action;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && styles.compactHeader]}>
       <View style={styles.side}>
         {onBack && (
           <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
         )}
       </View>
-      <View style={styles.titles}>
-        <Label role="heading" variant="title" isInBar>
+      <View style={[styles.titles, action && styles.leadingTitles]}>
+        <Label
+          role="heading"
+          variant="title"
+          isInBar
+          style={isCompact && styles.compactTitle}>
           {title}
         </Label>
         {subtitle && (
@@ -23,7 +37,10 @@ export function SheetHeader({title, subtitle, onBack, onClose}) {
           </Label>
         )}
       </View>
-      <IconButton icon={X} label="Close" onPress={onClose} />
+      {action}
+      {hasCloseButton && (
+        <IconButton icon={X} label="Close" onPress={onClose} />
+      )}
     </View>
   );
 }
@@ -35,6 +52,9 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: 12,
   },
+  compactHeader: {minHeight: TOUCH_TARGET_SIZE, paddingLeft: 4},
   side: {width: TOUCH_TARGET_SIZE},
   titles: {alignItems: 'center', flex: 1, gap: 2},
+  leadingTitles: {alignItems: 'stretch', gap: 0},
+  compactTitle: {fontSize: 15},
 });

@@ -1,0 +1,76 @@
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {searchTools} from '../../text/tools/search';
+import {SCREEN_MARGIN} from '../../theme/metrics';
+import {Row} from '../cells/row';
+import {Section} from '../cells/section';
+import {useStores} from '../context';
+import {EmptyState} from '../controls/empty_state';
+import {TextField} from '../controls/text_field';
+import {SheetBody, useSheetSpace} from '../sheets/sheet';
+import {SheetHeader} from '../sheets/sheet_header';
+import {TOOL_ICONS} from './tool_icons';
+
+export const ToolList = observer(function ToolList({subtitle}) {
+  const {tools} = useStores();
+  const {isCompact, isMinimal} = useSheetSpace();
+  const [query, setQuery] = useState('');
+  const {sections, bestTool} = searchTools(query);
+  return (
+    <>
+      <SheetHeader
+        title="Text Tools"
+        subtitle={subtitle}
+        isCompact={isCompact}
+        onClose={() => tools.close()}
+      />
+      <TextField
+        label="Search tools"
+        placeholder="Search tools"
+        icon={Search}
+        isCode={false}
+        autoFocus={tools.hasHardwareKeyboard}
+        clearButtonMode="while-editing"
+        returnKeyType="go"
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={() => bestTool && tools.selectTool(bestTool.id)}
+        style={styles.search}
+      />
+      {sections.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          message="No tool matches your search."
+          action={{title: 'Show All Tools', onPress: () => setQuery('')}}
+        />
+      ) : (
+        <SheetBody key={query}>
+          {sections.map(section => (
+            <Section
+              key={section.title}
+              title={isMinimal ? null : section.title}
+              style={styles.section}>
+              {section.tools.map(({id, title, hasForm}) => (
+                <Row
+                  key={id}
+                  icon={TOOL_ICONS[id]}
+                  title={title}
+                  hasChevron={hasForm}
+                  onPress={() => tools.selectTool(id)}
+                />
+              ))}
+            </Section>
+          ))}
+        </SheetBody>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  search: {marginBottom: 8, marginHorizontal: SCREEN_MARGIN},
+  section: {marginTop: 8},
+});
