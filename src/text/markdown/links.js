@@ -1,0 +1,3 @@
+export function isOpenableUrl(url) {
+  return /^(https?:\/\/|mailto:)/i.test(url);
+}
