@@ -6,7 +6,7 @@ const TERMINATOR_PATTERN = /[{};]/y;
 const AT_RULE_PATTERN = /@[\w-]+/y;
 const URL_START_PATTERN = /url(?=\((?!\s*["']))/iy;
 const URL_BODY_PATTERN = /[^)]*/y;
-const NAME_AND_COLON_PATTERN = /([\w-]+)\s*:(\s|$)?/y;
+const NAME_AND_COLON_PATTERN = /([\w-]+)\s*:(\S?)/y;
 const STATEMENT_END_PATTERN = /[{};]/g;
 
 const SELECTOR_RULES = [
@@ -35,9 +35,7 @@ function readPropertyName(scanner) {
     return false;
   }
   const terminator = scanner.text[scanner.findIndex(STATEMENT_END_PATTERN)];
-  const isDeclaration = terminator
-    ? terminator !== '{'
-    : match[2] !== undefined;
+  const isDeclaration = terminator ? terminator !== '{' : match[2] === '';
   if (isDeclaration) {
     scanner.readLength(match[1].length, TOKEN.property);
   }

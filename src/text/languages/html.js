@@ -20,7 +20,7 @@ const STRING_BODIES = {'"': /[^"]*/y, "'": /[^']*/y};
 const TEXT_RULES = [{pattern: /&#?\w+;/y, type: TOKEN.number}];
 const TAG_RULES = [
   {pattern: /\s+/y, type: null},
-  {pattern: /=/y, type: TOKEN.punctuation},
+  {pattern: /[=]/y, type: TOKEN.punctuation},
   {pattern: /(?<==)[^\s"'<>]+/y, type: TOKEN.string},
   {pattern: /[^\s"'<>=/?]+/y, type: TOKEN.property},
 ];
