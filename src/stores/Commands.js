@@ -1,14 +1,23 @@
 import {compareStructural, computed, reaction} from 'mobx';
 import {COMMANDS, MENUS} from './command_table';
 
+/** The commands that also work under a modal panel. */
+const MODAL_COMMAND_IDS = [
+  'closePanel',
+  'save',
+  'settings',
+  'increaseFontSize',
+  'decreaseFontSize',
+];
+
 /** Runs the commands of the table for the toolbar, the menus and the keyboard. */
 export class Commands {
   constructor(stores) {
     this.stores = stores;
-    this.enabledStates = new Map(
-      Object.values(COMMANDS).map(({id, isEnabled}) => [
+    this.availabilities = new Map(
+      Object.values(COMMANDS).map(({id, isAvailable}) => [
         id,
-        computed(() => isEnabled(stores)),
+        computed(() => isAvailable(stores)),
       ]),
     );
   }
@@ -31,8 +40,19 @@ export class Commands {
     menuBar.onCommand(id => this.run(id));
   }
 
+  /** True if the command applies to the workspace as it is. */
+  isAvailable(id) {
+    return this.availabilities.get(id).get();
+  }
+
+  /** True if the command is available and no modal panel is in its way. */
   isEnabled(id) {
-    return this.enabledStates.get(id).get();
+    const {panels} = this.stores;
+    const isUnblocked =
+      !panels.hasModalPanel ||
+      MODAL_COMMAND_IDS.includes(id) ||
+      (panels.isOpen('tools') && id.startsWith('tool:'));
+    return isUnblocked && this.isAvailable(id);
   }
 
   /** `anchor` is the window rectangle of the control that was tapped. */

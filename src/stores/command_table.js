@@ -10,30 +10,22 @@ function parseShortcut(text) {
   return {key, modifiers: [...symbols].map(symbol => MODIFIERS[symbol])};
 }
 
-/** `isEnabled(stores)` is observable, and `run(stores, tab, anchor)` gets the active tab. */
-function defineCommand(id, title, shortcut, isEnabled, run) {
+/** `isAvailable(stores)` is observable, and `run(stores, tab, anchor)` gets the active tab. */
+function defineCommand(id, title, shortcut, isAvailable, run) {
   return {
     id,
     title,
     shortcut: shortcut && parseShortcut(shortcut),
-    isEnabled,
+    isAvailable,
     run,
   };
 }
 
-const isAlwaysEnabled = () => true;
-const isEditorInFront = ({panels}) => !panels.hasModalPanel;
-const hasTab = stores =>
-  isEditorInFront(stores) && stores.workspace.activeTab !== null;
+const isAlwaysAvailable = () => true;
+const hasTab = ({workspace}) => workspace.activeTab !== null;
 const hasText = ({workspace}) => workspace.activeTab?.isLoaded === true;
-const canEdit = stores =>
-  hasTab(stores) && stores.workspace.activeTab.isEditable;
-const canUseTools = stores =>
-  stores.workspace.activeTab?.isEditable === true &&
-  (isEditorInFront(stores) || stores.panels.isOpen('tools'));
-const canOutput = stores => isEditorInFront(stores) && hasText(stores);
-const hasSeveralTabs = stores =>
-  hasTab(stores) && stores.workspace.tabs.length > 1;
+const canEdit = ({workspace}) => workspace.activeTab?.isEditable === true;
+const hasSeveralTabs = ({workspace}) => workspace.tabs.length > 1;
 
 /** ⌘9 is the last tab, as in Safari. */
 function defineNumberedTabCommand(index) {
@@ -44,7 +36,7 @@ function defineNumberedTabCommand(index) {
     `showTab${index + 1}`,
     isLast ? 'Last Tab' : `Tab ${index + 1}`,
     `⌘${index + 1}`,
-    stores => isEditorInFront(stores) && getTab(stores) !== undefined,
+    stores => getTab(stores) !== undefined,
     stores => stores.workspace.activateTab(getTab(stores)),
   );
 }
@@ -66,7 +58,7 @@ function defineToolCommand({id, title, hasForm}) {
     `tool:${id}`,
     hasForm ? `${title}…` : title,
     null,
-    canUseTools,
+    canEdit,
     ({tools}) => tools.selectTool(id),
   );
 }
@@ -75,21 +67,21 @@ function defineToolCommand({id, title, hasForm}) {
 // prettier-ignore
 export const MENUS = [
   {id: 'app', title: 'Sheaf', sections: [[
-    defineCommand('settings', 'Settings…', '⌘,', isAlwaysEnabled, ({panels}) => panels.open('settings')),
+    defineCommand('settings', 'Settings…', '⌘,', isAlwaysAvailable, ({panels}) => panels.open('settings')),
   ]]},
   {id: 'file', title: 'File', sections: [[
-    defineCommand('newFile', 'New', '⌘n', isEditorInFront, ({opener}) => opener.createFile()),
-    defineCommand('newTab', 'New Tab', '⌘t', isEditorInFront, ({opener}) => opener.createFile()),
-    defineCommand('open', 'Open…', '⌘o', isEditorInFront, ({opener}) => opener.pickFiles()),
+    defineCommand('newFile', 'New', '⌘n', isAlwaysAvailable, ({opener}) => opener.createFile()),
+    defineCommand('newTab', 'New Tab', '⌘t', isAlwaysAvailable, ({opener}) => opener.createFile()),
+    defineCommand('open', 'Open…', '⌘o', isAlwaysAvailable, ({opener}) => opener.pickFiles()),
   ], [
     defineCommand('save', 'Save', '⌘s', hasText, ({saver}, tab) => saver.saveTab(tab)),
     defineCommand('saveAs', 'Save As…', '⌘⇧s', hasText, ({saver}, tab) => saver.saveTabAs(tab)),
   ], [
     defineCommand('closeTab', 'Close Tab', '⌘w', hasTab, ({closer}, tab) => closer.closeTab(tab)),
-    defineCommand('reopenClosedTab', 'Reopen Closed Tab', '⌘⇧t', stores => isEditorInFront(stores) && stores.closer.closedTabs.length > 0, ({closer}) => closer.reopenClosedTab()),
+    defineCommand('reopenClosedTab', 'Reopen Closed Tab', '⌘⇧t', stores => stores.closer.closedTabs.length > 0, ({closer}) => closer.reopenClosedTab()),
   ], [
-    defineCommand('share', 'Share…', null, canOutput, ({sharer}, tab, anchor) => sharer.shareTab(tab, anchor)),
-    defineCommand('print', 'Print…', '⌘p', canOutput, ({panels}) => panels.open('print')),
+    defineCommand('share', 'Share…', null, hasText, ({sharer}, tab, anchor) => sharer.shareTab(tab, anchor)),
+    defineCommand('print', 'Print…', '⌘p', hasText, ({panels}) => panels.open('print')),
   ]]},
   {id: 'edit', title: 'Edit', sections: [[
     defineCommand('find', 'Find…', '⌘f', canEdit, ({find}) => find.open({allTabs: false})),
@@ -104,7 +96,7 @@ export const MENUS = [
   ]]},
   {id: 'view', title: 'View', sections: [[
     defineCommand('togglePreview', 'Preview', '⌘⇧p', stores => canEdit(stores) && stores.workspace.activeTab.language === 'markdown', (_, tab) => tab.update({previewOpen: !tab.previewOpen})),
-    defineCommand('toggleInspector', 'Inspector', '⌘i', canOutput, ({panels}) => panels.toggle('inspector')),
+    defineCommand('toggleInspector', 'Inspector', '⌘i', hasText, ({panels}) => panels.toggle('inspector')),
     defineCommand('minimalMode', 'Minimal Mode', '⌘⇧m', hasTab, ({minimalMode}) => minimalMode.advance()),
     defineCommand('closePanel', 'Close Panel', 'escape', ({panels}) => panels.hasOpenPanel, ({panels}) => panels.closeTopmost()),
   ], [
@@ -112,7 +104,7 @@ export const MENUS = [
     defineCommand('decreaseFontSize', 'Smaller Text', '⌘-', ({settings}) => settings.values.fontSize > MIN_FONT_SIZE, ({settings}) => settings.changeFontSize(-1)),
   ]]},
   {id: 'tools', title: 'Tools', sections: [[
-    defineCommand('tools', 'Text Tools…', '⌘k', canUseTools, ({tools}) => tools.open()),
+    defineCommand('tools', 'Text Tools…', '⌘k', canEdit, ({tools}) => tools.open()),
   ], ...TOOL_SECTIONS.map(section => section.tools.map(defineToolCommand))]},
   {id: 'window', title: 'Window', sections: [[
     defineCommand('nextTab', 'Next Tab', '⌃tab', hasSeveralTabs, ({workspace}) => workspace.activateAdjacentTab(1)),

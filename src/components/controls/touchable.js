@@ -14,8 +14,10 @@ export function Touchable({isDisabled = false, style, children, ...props}) {
     <Pressable
       role="button"
       disabled={isDisabled}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
+      onPointerEnter={event =>
+        setHovered(event.nativeEvent.pointerType !== 'touch')
+      }
+      onPointerLeave={() => setHovered(false)}
       onPressIn={() => setPointerFocus(true)}
       onFocus={() => setFocused(true)}
       onBlur={() => {

@@ -1,0 +1,128 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import {observer} from 'mobx-react';
+import {StyleSheet, View} from 'react-native';
+import {isEmptySelection} from '../../text/edits';
+import {ENCODINGS} from '../../text/encoding';
+import {LANGUAGES} from '../../text/languages/catalog';
+import {LINE_ENDINGS} from '../../text/line_endings';
+import {getSelectedLineRange} from '../../text/line_range';
+import {getPosition} from '../../text/position';
+import {formatCount, formatNumber} from '../../utils/numbers';
+import {useIsWide, useStores} from '../context';
+import {Icon} from '../controls/icon';
+import {Label} from '../controls/label';
+import {createChoiceItems, MenuButton} from '../controls/menu_button';
+import {Touchable} from '../controls/touchable';
+import {CountsLabel} from './counts_label';
+import {SyncButton} from './sync_button';
+
+const HEIGHT = 30;
+const HIT_SLOP = {top: 4, bottom: 10};
+
+/** Returns `{text, spokenText}` for the cursor or the selected lines. */
+function describeSelection({document, selection}) {
+  const {firstLineIndex, lastLineIndex} = getSelectedLineRange(
+    document,
+    selection,
+  );
+  const hasWholeLine = selection.end > document.getLineEnd(firstLineIndex);
+  if (!isEmptySelection(selection) && hasWholeLine) {
+    const text = `${formatCount(lastLineIndex - firstLineIndex + 1, 'line')} selected`;
+    return {text, spokenText: `${text}, from line ${firstLineIndex + 1}`};
+  }
+  const {line, column} = getPosition(document, selection.start);
+  return {
+    text: `Ln ${formatNumber(line)}, Col ${formatNumber(column)}`,
+    spokenText: `Line ${line}, column ${column}`,
+  };
+}
+
+function StatusLabel({color = 'secondaryText', ...props}) {
+  return <Label variant="caption" color={color} isInBar {...props} />;
+}
+
+const PositionButton = observer(function PositionButton({tab}) {
+  const {commands} = useStores();
+  const {text, spokenText} = describeSelection(tab);
+  return (
+    <Touchable
+      aria-label={spokenText}
+      accessibilityHint="Opens Go to Line"
+      hitSlop={HIT_SLOP}
+      onPress={() => commands.run('goToLine')}
+      style={styles.button}>
+      <StatusLabel style={styles.position}>{text}</StatusLabel>
+    </Touchable>
+  );
+});
+
+const FormatLabels = observer(function FormatLabels({tab}) {
+  const isWide = useIsWide();
+  const {encoding, lineEnding, isMixed} = tab.format;
+  return (
+    <>
+      {(isWide || encoding !== 'utf8') && (
+        <StatusLabel style={styles.item}>
+          {ENCODINGS[encoding].title}
+        </StatusLabel>
+      )}
+      {isWide && (
+        <StatusLabel style={styles.item}>
+          {isMixed ? 'Mixed' : LINE_ENDINGS[lineEnding].title}
+        </StatusLabel>
+      )}
+    </>
+  );
+});
+
+const LanguageMenu = observer(function LanguageMenu({tab}) {
+  const {title} = LANGUAGES[tab.language];
+  return (
+    <MenuButton
+      label={`Language: ${title}`}
+      items={createChoiceItems(LANGUAGES, tab.language)}
+      onSelect={language => tab.update({language})}>
+      <View style={styles.button}>
+        <StatusLabel color="text" style={styles.language}>
+          {title}
+        </StatusLabel>
+        <Icon glyph={ChevronsUpDown} size={12} strokeWidth={2} />
+      </View>
+    </MenuButton>
+  );
+});
+
+export const StatusLine = observer(function StatusLine() {
+  const tab = useStores().workspace.activeTab;
+  const isLoaded = tab?.isLoaded;
+  return (
+    <View style={styles.line}>
+      {isLoaded && <PositionButton tab={tab} />}
+      <View style={styles.counts}>{isLoaded && <CountsLabel />}</View>
+      <SyncButton />
+      {isLoaded && <FormatLabels tab={tab} />}
+      {isLoaded && <LanguageMenu tab={tab} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    height: HEIGHT,
+    paddingHorizontal: 8,
+  },
+  button: {
+    alignItems: 'center',
+    borderRadius: 6,
+    flexDirection: 'row',
+    gap: 4,
+    height: HEIGHT,
+    paddingHorizontal: 8,
+  },
+  position: {fontVariant: ['tabular-nums']},
+  counts: {flex: 1, paddingLeft: 8},
+  item: {paddingHorizontal: 8},
+  language: {fontWeight: '500'},
+});
