@@ -24,6 +24,11 @@ module.exports = defineConfig({
   },
   projects: [
     {name: 'phone', use: {viewport: {width: 390, height: 844}, hasTouch: true}},
-    {name: 'tablet', use: {viewport: {width: 1180, height: 820}}},
+    {
+      name: 'tablet',
+      // The fakes do not depend on the window size.
+      testIgnore: 'preview_platform.spec.js',
+      use: {viewport: {width: 1180, height: 820}},
+    },
   ],
 });

@@ -204,6 +204,42 @@ test.describe('text view', () => {
     await expect(span).toHaveCSS('font-family', 'JetBrainsMono-Bold');
   });
 
+  test('keeps keystrokes in order while each one is decorated', async ({
+    app,
+    page,
+  }) => {
+    await page.evaluate(() =>
+      harness.render({
+        onEditorChange: ({documentId, documentVersion, documentLength}) =>
+          harness.textView.setDecorations({
+            documentId,
+            documentVersion,
+            ranges: [documentLength - 1, documentLength, 0],
+          }),
+      }),
+    );
+    await loadText(page, '');
+    await app.typeText('the quick\nbrown fox');
+    await app.expectText('the quick\nbrown fox');
+  });
+
+  test('scrolls horizontally to a character without word wrap', async ({
+    app,
+    page,
+  }) => {
+    await page.evaluate(() => harness.render({wordWrap: false}));
+    await loadText(page, `${'a'.repeat(500)}Z`);
+    await runCommand(page, 'setDecorations', {
+      documentVersion: 0,
+      ranges: [500, 501, 0],
+    });
+    await runCommand(page, 'scrollToCharacterIndex', {
+      index: 500,
+      alignment: 'nearest',
+    });
+    await expect(app.editor.getByText('Z', {exact: true})).toBeInViewport();
+  });
+
   test('lists wrapped rows and the trailing empty row', async ({app, page}) => {
     await page.setViewportSize({width: 150, height: 400});
     await loadText(app.page, 'aaaaaaaa bbbbbbbb\n');
@@ -346,6 +382,25 @@ test.describe('system interface', () => {
     );
     await app.answerPrompt('a.txt');
     expect(await result).toBe('a.txt');
+  });
+
+  test('returns the cursor to the text after a prompt', async ({app, page}) => {
+    await loadText(page, 'ab');
+    await app.selectRange(1);
+    const result = page.evaluate(() =>
+      harness.platform.dialogs.prompt({title: 'Name'}),
+    );
+    await app.answerPrompt('a.txt');
+    await result;
+    await page.keyboard.type('x');
+    await app.expectText('axb');
+  });
+
+  test('gives a second device its own controls', async ({app, startDevice}) => {
+    await app.setControls({isOffline: true});
+    const {page, url} = await startDevice();
+    await page.goto(`${url}/controls`);
+    await expect(page.getByRole('switch', {name: 'Offline'})).not.toBeChecked();
   });
 
   test('answers to Alt for a shortcut that the browser keeps', async ({

@@ -110,7 +110,7 @@ class AppPage {
     if (await openButton.isVisible()) {
       await openButton.click();
     } else {
-      await this.chooseMenuItem('File', /^Open(…| File…)?$/i);
+      await this.chooseMenuItem('File', 'Open…');
     }
     await this.pickFiles(...names);
   }
