@@ -3,6 +3,7 @@ import {processColor} from 'react-native';
 /**
  * A command's strings keep NUL, but NSString's UTF-8 decoder drops a leading
  * U+FEFF. This prefix protects it, and SHFEditorView removes the prefix.
+ * An unpaired surrogate crosses as U+FFFD, which keeps every offset valid.
  */
 const TEXT_PREFIX = '>';
 
