@@ -46,6 +46,8 @@ export class Find {
       isOpen: computed,
       isShowingResults: computed,
       tabs: computed({equals: compareShallow}),
+      loadingTabs: computed({equals: compareShallow}),
+      unreadableTabs: computed({equals: compareShallow}),
       criteria: computed({equals: compareShallow}),
       // A pattern holds its cache, and is compared by identity.
       compilation: computed({keepAlive: true}),
@@ -53,6 +55,7 @@ export class Find {
       currentIndex: computed,
       hasMatches: computed,
       open: action,
+      focusField: action,
       updateQuery: action,
       setListHidden: action,
     });
@@ -80,6 +83,14 @@ export class Find {
     return this.isOpen && this.query.allTabs
       ? tabs
       : tabs.filter(tab => tab === activeTab);
+  }
+
+  get loadingTabs() {
+    return this.tabs.filter(tab => !tab.isLoaded && !tab.fileError);
+  }
+
+  get unreadableTabs() {
+    return this.tabs.filter(tab => !tab.isLoaded && tab.fileError);
   }
 
   get criteria() {
@@ -116,8 +127,7 @@ export class Find {
   get isSearching() {
     return (
       this.searcher.isSearching ||
-      (this.results !== null &&
-        this.tabs.some(tab => !tab.isLoaded && !tab.fileError))
+      (this.results !== null && this.loadingTabs.length > 0)
     );
   }
 
@@ -146,8 +156,12 @@ export class Find {
     const text = this.getSeed(this.workspace.activeTab) ?? this.query.text;
     this.query = {...this.query, text, allTabs};
     this.isListHidden = false;
-    this.focusRequestCount++;
+    this.focusField();
     this.panels.open('find');
+  }
+
+  focusField() {
+    this.focusRequestCount++;
   }
 
   /** Returns the query text for a short selection within one line, or null. */

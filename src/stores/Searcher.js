@@ -21,7 +21,6 @@ export class Searcher {
 
   constructor({editor, loader}, find) {
     this.editor = editor;
-    this.loader = loader;
     this.find = find;
     makeObservable(this, {
       results: observableRef,
@@ -32,6 +31,14 @@ export class Searcher {
     reaction(
       () => this.getInputs(),
       (inputs, previous) => this.handleInputs(inputs, previous),
+    );
+    // Each tab joins the search as it arrives, so a slow file delays no other.
+    reaction(
+      () => (this.getPattern() ? find.loadingTabs : []),
+      (tabs, previousTabs) =>
+        tabs
+          .filter(tab => !previousTabs.includes(tab))
+          .forEach(tab => loader.ensureLoaded(tab)),
     );
     // Past the limit, only the text in view is searched.
     reaction(
@@ -66,7 +73,7 @@ export class Searcher {
   /** Returns null while there is nothing to search for. */
   getInputs() {
     const pattern = this.getPattern();
-    const {tabs} = this.find;
+    const tabs = this.find.tabs.filter(tab => tab.isLoaded);
     return pattern && {pattern, tabs, documents: tabs.map(tab => tab.document)};
   }
 
@@ -79,19 +86,11 @@ export class Searcher {
       inputs.pattern !== previous?.pattern ||
       !compareShallow(inputs.tabs, previous.tabs)
     ) {
-      this.loadTabs();
       this.search();
     } else if (!compareShallow(inputs.documents, previous.documents)) {
       this.find.runner.revokePermission();
       this.scheduleSearch();
     }
-  }
-
-  /** A tab's text counts as an edit when it arrives, so a slow file delays no other. */
-  loadTabs() {
-    this.find.tabs
-      .filter(tab => !tab.isLoaded && !tab.fileError)
-      .forEach(tab => this.loader.ensureLoaded(tab));
   }
 
   scheduleSearch() {

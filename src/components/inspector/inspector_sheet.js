@@ -1,3 +1,19 @@
+import {useStores} from '../context';
+import {Sheet, SheetBody} from '../sheets/sheet';
+import {SheetHeader} from '../sheets/sheet_header';
+import {InspectorSections} from './inspector_sections';
+
 export function InspectorSheet() {
-  return null;
+  const {panels} = useStores();
+  return (
+    <Sheet name="inspector" label="Inspector">
+      <SheetHeader
+        title="Inspector"
+        onClose={() => panels.close('inspector')}
+      />
+      <SheetBody>
+        <InspectorSections />
+      </SheetBody>
+    </Sheet>
+  );
 }
