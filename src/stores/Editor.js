@@ -23,6 +23,17 @@ function getScrollAnchor(tab, document) {
   );
 }
 
+/** Returns the request's change, with the `document` that its edit gives. */
+function prepareChange({tab, computeChange}) {
+  const change = computeChange(tab);
+  return change?.edit
+    ? {
+        ...change,
+        document: change.document ?? tab.document.replace(change.edit),
+      }
+    : change;
+}
+
 /**
  * Keeps the tabs and the one text view in step. The view orders all edits, so
  * the tab in the view changes only on the view's events. One command that
@@ -245,9 +256,9 @@ export class Editor {
     const {tab} = request;
     let change;
     try {
-      change = request.computeChange(tab);
+      change = prepareChange(request);
     } catch (error) {
-      this.queue.splice(this.queue.indexOf(request), 1);
+      this.removeRequest(request);
       request.reject(error);
       return;
     }
@@ -263,9 +274,8 @@ export class Editor {
 
   sendEdit(request, change) {
     const {tab} = request;
-    const {edit} = change;
-    const document = change.document ?? tab.document.replace(edit);
-    this.inFlight = {request, change: {...change, document}};
+    const {edit, document} = change;
+    this.inFlight = {request, change};
     this.view.applyEdit({
       documentId: this.documentId,
       requestId: ++this.lastRequestId,
@@ -281,8 +291,12 @@ export class Editor {
     });
   }
 
-  completeRequest(request, result) {
+  removeRequest(request) {
     this.queue.splice(this.queue.indexOf(request), 1);
+  }
+
+  completeRequest(request, result) {
+    this.removeRequest(request);
     request.resolve(result);
   }
 
