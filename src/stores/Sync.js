@@ -24,6 +24,8 @@ export class Sync {
   workspaceQueue = new TaskQueue();
   isExchangeQueued = false;
   isFirstExchange = true;
+  /** The check waits until sync can run: signed out, every file looks missing. */
+  isFileCheckDue = true;
   /** The paths whose refs wait for `throttleTimer`. */
   throttledPaths = new Set();
   throttleTimer = null;
@@ -71,7 +73,7 @@ export class Sync {
     reaction(() => this.settings.fields, synchronize);
     this.cloudStore.onChange(({reason}) => this.handleCloudChange(reason));
     this.lifecycle.onChange(state => this.handleLifecycleChange(state));
-    this.handleLifecycleChange('active');
+    synchronize();
   }
 
   update(fields) {
@@ -89,10 +91,8 @@ export class Sync {
   }
 
   handleLifecycleChange(state) {
+    this.isFileCheckDue ||= state === 'active';
     this.flushChanges();
-    if (state === 'active' && this.status !== 'off') {
-      this.reconciler.checkFiles();
-    }
   }
 
   throttleCursor(cloudPath) {
@@ -215,6 +215,10 @@ export class Sync {
   }
 
   async reconcileWorkspace() {
+    if (this.isFileCheckDue) {
+      this.isFileCheckDue = false;
+      await this.reconciler.checkFiles();
+    }
     await this.reconciler.reconcileTabs();
     await this.replica.store();
     // No event reports that a file has reached this device.

@@ -2,13 +2,9 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
-import {TOUCH_TARGET_SIZE} from '../../theme/metrics';
 import {formatCount} from '../../utils/numbers';
 import {useStores} from '../context';
 import {IconButton} from '../controls/icon_button';
-
-const STATUS_LINE_BUTTON_HEIGHT = 28;
-const VERTICAL_SLOP = (TOUCH_TARGET_SIZE - STATUS_LINE_BUTTON_HEIGHT) / 2;
 
 /** By `Sync.status`. The title is also the accessibility label. */
 const DESCRIPTIONS = {
@@ -89,11 +85,11 @@ export const SyncButton = observer(function SyncButton({isOnLaunchScreen}) {
 });
 
 const styles = StyleSheet.create({
-  statusLineButton: {height: STATUS_LINE_BUTTON_HEIGHT},
+  statusLineButton: {borderRadius: 6, height: 30},
 });
 
 const STATUS_LINE_PROPS = {
   iconSize: 16,
-  hitSlop: {top: VERTICAL_SLOP, bottom: VERTICAL_SLOP},
+  hitSlop: {top: 4, bottom: 10},
   style: styles.statusLineButton,
 };
