@@ -55,9 +55,9 @@ export class Tools {
     const values = this.memory.getValues(tool);
     const form = {
       tool,
+      target,
       values,
       preview: previewTool(tool, target, {...values, time: this.time}),
-      firstLineIndex: target.firstLineIndex,
       language: this.workspace.activeTab.language,
       recentPairs: this.memory.recentPairs,
     };
@@ -107,19 +107,19 @@ export class Tools {
   async applyForm() {
     const form = this.submitForm();
     if (form) {
-      await this.applyTool(form.tool);
+      await this.applyTool(form.tool, form.target);
     }
   }
 
   /** Copies what `applyForm` would write, and leaves the document alone. */
   copyResult() {
-    const {target} = this;
     const form = this.submitForm();
     if (!form) {
       return;
     }
+    const {tool, target} = form;
     try {
-      const {text} = runTool(form.tool, target, this.getRunValues(form.tool));
+      const {text} = runTool(tool, target, this.getRunValues(tool));
       this.platform.clipboard.setString(text);
       this.toast.show({message: 'Copied the result'});
     } catch (error) {
@@ -145,15 +145,17 @@ export class Tools {
     return {...this.memory.getValues(tool), time: Date.now()};
   }
 
-  async applyTool(tool) {
+  async applyTool(tool, formTarget = null) {
     const tab = this.workspace.activeTab;
     if (!tab?.isEditable) {
       return;
     }
     const values = this.getRunValues(tool);
+    const getTarget = () =>
+      formTarget?.isCurrent(tab) ? formTarget : new Target(tab, tool.scope);
     try {
-      const change = await this.editor.requestEdit(tab, state =>
-        getToolChange(state, tool, values),
+      const change = await this.editor.requestEdit(tab, () =>
+        getToolChange(tool, getTarget(), values),
       );
       this.showResult(tab, change);
     } catch (error) {

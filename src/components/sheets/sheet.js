@@ -9,6 +9,7 @@ import {createStylesHook, useIsWide, useStores, useTheme} from '../context';
 
 const WIDE_SHEET_WIDTH = 480;
 const TOP_GAP = 8;
+const BODY_GAP = 12;
 const HANDLE_HEIGHT = 13;
 const SPRING = {duration: 200, dampingRatio: 1};
 const COMPACT_HEIGHT = 420;
@@ -36,7 +37,7 @@ export function useSheetSpace() {
 export const Sheet = observer(function Sheet({name, label, isTall, children}) {
   const styles = useStyles();
   const {colors, scheme} = useTheme();
-  const {panels, keyboard, editor} = useStores();
+  const {panels, keyboard, editor, toast} = useStores();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const maxHeight = useMaxHeight();
@@ -50,11 +51,15 @@ export const Sheet = observer(function Sheet({name, label, isTall, children}) {
     if (isOpen) {
       wasEditorFocused.current = editor.isFocused;
       editor.blur();
+      // An earlier toast would cover the header.
+      if (!toast.current?.isPersistent) {
+        toast.dismiss();
+      }
       sheetRef.current.show();
     } else if (sheetRef.current.isOpen()) {
       sheetRef.current.hide();
     }
-  }, [editor, isOpen]);
+  }, [editor, isOpen, toast]);
 
   const handleClose = () => {
     // The panel can reopen while the sheet is still closing.
@@ -98,19 +103,36 @@ export const Sheet = observer(function Sheet({name, label, isTall, children}) {
   );
 });
 
-/** The scrolling part of a sheet, between its header and any pinned footer. */
-export function SheetBody({children, ...props}) {
+/**
+ * The scrolling part of a sheet, between its header and any pinned footer.
+ * With `reachesBottom`, its content scrolls under the home indicator.
+ */
+export const SheetBody = observer(function SheetBody({
+  reachesBottom,
+  contentContainerStyle,
+  children,
+  ...props
+}) {
   const styles = useStyles();
+  const {keyboard} = useStores();
+  const insets = useSafeAreaInsets();
+  const overlap = reachesBottom
+    ? Math.max(insets.bottom - keyboard.height, 0)
+    : 0;
   return (
     <ScrollView
       keyboardShouldPersistTaps="always"
-      style={styles.body}
-      contentContainerStyle={styles.bodyContent}
+      style={[styles.body, {marginBottom: -overlap}]}
+      contentContainerStyle={[
+        styles.bodyContent,
+        {paddingBottom: BODY_GAP + overlap},
+        contentContainerStyle,
+      ]}
       {...props}>
       {children}
     </ScrollView>
   );
-}
+});
 
 const useStyles = createStylesHook(({colors}) => {
   const container = {
@@ -129,6 +151,6 @@ const useStyles = createStylesHook(({colors}) => {
       width: 36,
     },
     body: {flexGrow: 1, flexShrink: 1},
-    bodyContent: {gap: 12, paddingBottom: 12, paddingHorizontal: SCREEN_MARGIN},
+    bodyContent: {gap: BODY_GAP, paddingHorizontal: SCREEN_MARGIN},
   };
 });

@@ -34,12 +34,12 @@ function CopyButton() {
 /** The first lines that would change. Its height is fixed, so typing moves nothing. */
 export function PreviewCard({form, isMinimal, showsReason}) {
   const styles = useStyles();
-  const {tool, preview, firstLineIndex} = form;
+  const {tool, target, preview} = form;
   const {reason, totalRowCount} = preview;
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.bar);
   const rowCount = isMinimal ? MINIMAL_ROW_COUNT : PREVIEW_ROW_COUNT;
   const rows = preview.rows.slice(0, rowCount);
-  const getLineNumber = row => firstLineIndex + row.lineIndex + 1;
+  const getLineNumber = row => target.firstLineIndex + row.lineIndex + 1;
   const digitCount = getGutterDigitCount(getLineNumber(rows[rows.length - 1]));
   const numberWidth = Math.ceil(
     digitCount * CODE_FONT.advance * PREVIEW_FONT_SIZE * scale,
@@ -90,7 +90,7 @@ const useStyles = createStylesHook(({colors}) => ({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
-  minimalCard: {paddingVertical: 3},
+  minimalCard: {paddingVertical: 1},
   rows: {overflow: 'hidden'},
   footer: {alignItems: 'center', flexDirection: 'row', minHeight: 22},
   caption: {flex: 1},

@@ -9,10 +9,11 @@ export const ROW_GAP = 12;
 /** Only a longer segment gives up width, so that a suffix stays in view. */
 const MAX_RIGID_LENGTH = 10;
 const SEGMENT_COLORS = {kept: 'text', added: 'accentText', removed: 'danger'};
+/** A plain space has no width at the edge of a label, and a strike hides a dot. */
+const SPACE_SYMBOLS = {kept: '\u00A0', added: '·', removed: '␣'};
 
-/** A space at the edge of a label has no width, unlike a no-break space. */
 function getDisplayText({kind, text}) {
-  return showWhitespace(kind === 'kept' ? text.replace(/ /g, '\u00A0') : text);
+  return showWhitespace(text, SPACE_SYMBOLS[kind]);
 }
 
 function describeRow(lineNumber, segments) {

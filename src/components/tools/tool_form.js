@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {AFFIX_TOOL_ID} from '../../text/tools/catalog';
 import {SCREEN_MARGIN} from '../../theme/metrics';
@@ -24,6 +24,9 @@ export const ToolForm = observer(function ToolForm({subtitle, form}) {
   const {isCompact, isMinimal} = useSheetSpace();
   const bodyRef = useRef(null);
   const isOptionFocused = useRef(false);
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > bodyHeight + 1;
   const {tool} = form;
   const {Inputs, Options} =
     tool.id === AFFIX_TOOL_ID ? AFFIX_FORM_PARTS : STANDARD_FORM_PARTS;
@@ -57,9 +60,19 @@ export const ToolForm = observer(function ToolForm({subtitle, form}) {
       <SheetBody
         ref={bodyRef}
         stickyHeaderIndices={PREVIEW_CHILD_INDEXES}
-        contentContainerStyle={styles.content}
-        onLayout={revealFocusedOption}
-        onContentSizeChange={revealFocusedOption}>
+        reachesBottom={isCompact}
+        contentContainerStyle={[
+          styles.content,
+          isMinimal && styles.minimalContent,
+        ]}
+        onLayout={event => {
+          setBodyHeight(event.nativeEvent.layout.height);
+          revealFocusedOption();
+        }}
+        onContentSizeChange={(_, height) => {
+          setContentHeight(height);
+          revealFocusedOption();
+        }}>
         <View style={styles.group}>
           <Inputs form={form} isCompact={isCompact} />
         </View>
@@ -79,7 +92,7 @@ export const ToolForm = observer(function ToolForm({subtitle, form}) {
         </View>
       </SheetBody>
       {!isCompact && (
-        <View style={styles.footer}>
+        <View style={[styles.footer, isScrollable && styles.dividedFooter]}>
           <ApplyButton form={form} />
         </View>
       )}
@@ -88,9 +101,16 @@ export const ToolForm = observer(function ToolForm({subtitle, form}) {
 });
 
 const useStyles = createStylesHook(({colors}) => ({
-  content: {paddingBottom: 4, paddingHorizontal: SCREEN_MARGIN},
+  content: {gap: 0},
+  minimalContent: {paddingBottom: 0},
   group: {gap: 12},
   preview: {backgroundColor: colors.toolbarBackground, paddingVertical: 12},
   compactPreview: {paddingVertical: 6},
-  footer: {paddingBottom: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8},
+  footer: {
+    borderTopColor: 'transparent',
+    borderTopWidth: 1,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+  dividedFooter: {borderTopColor: colors.border},
 }));

@@ -16,7 +16,7 @@ function createAdditionRule(values) {
     values;
   const isUniform = !skipsEmptyLines && !keepsIndentation && !numbersLines;
   return {
-    matches: skipsEmptyLines ? line => !isBlankLine(line) : () => true,
+    matches: skipsEmptyLines ? line => !isBlankLine(line) : null,
     getEdits: (line, {matchIndex, matchCount}) => {
       const start = keepsIndentation ? getIndentation(line).length : 0;
       const number = numbersLines

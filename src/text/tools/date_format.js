@@ -1,12 +1,15 @@
 import moment from 'moment';
 import {createRow} from './preview';
 
-/** Unicode date fields, with the moment token of each. */
+/**
+ * Unicode date fields, with the moment token of each. `YY`, `YYYY` and `DD` are
+ * common typos for the lower-case fields, and mean the same here.
+ */
 // prettier-ignore
 const MOMENT_TOKENS = new Map(Object.entries({
-  y: 'Y', yy: 'YY', yyyy: 'YYYY', Y: 'GGGG', YY: 'GG', YYYY: 'GGGG', Q: 'Q',
+  y: 'Y', yy: 'YY', yyyy: 'YYYY', YY: 'YY', YYYY: 'YYYY', Q: 'Q',
   M: 'M', MM: 'MM', MMM: 'MMM', MMMM: 'MMMM', w: 'W', ww: 'WW',
-  d: 'D', dd: 'DD', D: 'DDD', DDD: 'DDDD',
+  d: 'D', dd: 'DD', DD: 'DD',
   E: 'ddd', EE: 'ddd', EEE: 'ddd', EEEE: 'dddd',
   H: 'H', HH: 'HH', h: 'h', hh: 'hh', a: 'A',
   m: 'm', mm: 'mm', s: 's', ss: 'ss', S: 'S', SS: 'SS', SSS: 'SSS',

@@ -1,14 +1,12 @@
+import {escapeRegex} from '../find/pattern';
 import {createRow, MAX_ROW_EDIT_COUNT, PREVIEW_ROW_COUNT} from './preview';
 
 /** A kept delimiter that already ends its line needs no further line break. */
-function createDelimiterPattern({delimiter, keepsDelimiter}) {
-  const source = delimiter.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  return new RegExp(keepsDelimiter ? `${source}(?!\\n|$)` : source);
-}
-
-function splitAtDelimiter(text, values) {
+function splitAtDelimiter(text, {delimiter, keepsDelimiter}) {
   return text.split(
-    values.keepsDelimiter ? createDelimiterPattern(values) : values.delimiter,
+    keepsDelimiter
+      ? new RegExp(`${escapeRegex(delimiter)}(?!\\n|$)`)
+      : delimiter,
   );
 }
 

@@ -3,7 +3,7 @@
  * cursor's new column all derive from it, so they cannot disagree.
  *
  * - `matches(line)` tells whether the line changes. A form calls it on every
- *   line for each keystroke, so it must be cheap.
+ *   line for each keystroke, so it must be cheap. It is null if all change.
  * - `getEdits(line, {matchIndex, matchCount, maxEditCount})` returns the edits
  *   of a matching line, in ascending order. It may stop at `maxEditCount`.
  * - `rewriteAll(lines)` is optional: a faster way to the whole result.
@@ -43,49 +43,56 @@ function mapColumn(column, edits) {
     );
 }
 
-/** Returns `{lineIndexes, getEdits(matchIndex)}` for the lines that `rule` changes. */
-function matchRule(rule, lines, maxEditCount) {
-  const lineIndexes = findMatchingIndexes(lines, rule);
-  const matchCount = lineIndexes.length;
-  const getEdits = matchIndex =>
-    rule.getEdits(lines[lineIndexes[matchIndex]], {
-      matchIndex,
-      matchCount,
-      maxEditCount,
-    });
-  return {lineIndexes, getEdits};
+/** Returns the lines that `rule` changes, by their index among the matches. */
+function findMatches(rule, lines, maxEditCount) {
+  const lineIndexes = rule.matches && findMatchingIndexes(lines, rule);
+  const matchCount = (lineIndexes ?? lines).length;
+  return {
+    matchCount,
+    getLineIndex: matchIndex => lineIndexes?.[matchIndex] ?? matchIndex,
+    getMatchIndex: lineIndex => lineIndexes?.indexOf(lineIndex) ?? lineIndex,
+    getEdits: (line, matchIndex) =>
+      rule.getEdits(line, {matchIndex, matchCount, maxEditCount}),
+  };
+}
+
+function rewriteMatches(lines, {matchCount, getLineIndex, getEdits}) {
+  const newLines = lines.slice();
+  for (let matchIndex = 0; matchIndex < matchCount; matchIndex++) {
+    const lineIndex = getLineIndex(matchIndex);
+    const line = lines[lineIndex];
+    newLines[lineIndex] = applyEdits(line, getEdits(line, matchIndex));
+  }
+  return newLines.join('\n');
 }
 
 function applyRule(rule, lines) {
-  const {lineIndexes, getEdits} = matchRule(rule, lines, Infinity);
-  const rewriteMatches = () => {
-    const newLines = lines.slice();
-    lineIndexes.forEach((lineIndex, matchIndex) => {
-      newLines[lineIndex] = applyEdits(lines[lineIndex], getEdits(matchIndex));
-    });
-    return newLines.join('\n');
-  };
+  const matches = findMatches(rule, lines, Infinity);
   return {
-    text: rule.rewriteAll ? rule.rewriteAll(lines) : rewriteMatches(),
-    count: lineIndexes.length,
+    text: rule.rewriteAll?.(lines) ?? rewriteMatches(lines, matches),
+    count: matches.matchCount,
     mapColumn: (lineIndex, column) => {
-      const matchIndex = lineIndexes.indexOf(lineIndex);
-      return mapColumn(column, matchIndex === -1 ? [] : getEdits(matchIndex));
+      const matchIndex = matches.getMatchIndex(lineIndex);
+      return matchIndex === -1 || lineIndex >= lines.length
+        ? column
+        : mapColumn(column, matches.getEdits(lines[lineIndex], matchIndex));
     },
   };
 }
 
 function previewRule(rule, lines) {
-  const {lineIndexes, getEdits} = matchRule(rule, lines, MAX_ROW_EDIT_COUNT);
-  return {
-    count: lineIndexes.length,
-    totalRowCount: lineIndexes.length,
-    rows: lineIndexes
-      .slice(0, PREVIEW_ROW_COUNT)
-      .map((lineIndex, matchIndex) =>
-        createRow(lineIndex, lines[lineIndex], getEdits(matchIndex)),
-      ),
-  };
+  const {matchCount, getLineIndex, getEdits} = findMatches(
+    rule,
+    lines,
+    MAX_ROW_EDIT_COUNT,
+  );
+  const rowCount = Math.min(matchCount, PREVIEW_ROW_COUNT);
+  const rows = Array.from({length: rowCount}, (_, matchIndex) => {
+    const lineIndex = getLineIndex(matchIndex);
+    const line = lines[lineIndex];
+    return createRow(lineIndex, line, getEdits(line, matchIndex));
+  });
+  return {count: matchCount, totalRowCount: matchCount, rows};
 }
 
 /** Returns the members of a tool that applies the rule `createRule(values)`. */

@@ -20,8 +20,11 @@ export function truncateText(text, maxLength) {
   return `${text.slice(0, end)}…`;
 }
 
-export function showWhitespace(text) {
-  return text.replace(/ /g, '·').replace(/\t/g, '→').replace(/\n/g, '↵');
+export function showWhitespace(text, spaceSymbol = '·') {
+  return text
+    .replace(/ /g, spaceSymbol)
+    .replace(/\t/g, '→')
+    .replace(/\n/g, '↵');
 }
 
 /** Returns the row that shows `edits`, in ascending order, within `line`. */

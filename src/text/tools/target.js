@@ -1,5 +1,5 @@
 import {formatCount, formatNumber} from '../../utils/numbers';
-import {isEmptySelection} from '../edits';
+import {isEmptySelection, isSameSelection} from '../edits';
 import {getSelectedLineRange} from '../line_range';
 
 /** The empty line after a final newline is left out. An empty document has one line. */
@@ -38,6 +38,13 @@ export class Target {
       this.start = this.isWholeDocument ? 0 : selection.start;
       this.end = this.isWholeDocument ? document.length : selection.end;
     }
+  }
+
+  /** True while the target still stands for `state`, so that its lines can be reused. */
+  isCurrent({document, selection}) {
+    return (
+      document === this.document && isSameSelection(selection, this.selection)
+    );
   }
 
   get text() {

@@ -1,6 +1,5 @@
 import {createCursor, isEmptyEdit, isEmptySelection, trimEdit} from '../edits';
 import {runTool} from './run_tool';
-import {Target} from './target';
 
 /** Removing every target line also removes the newline after them, or else the one before. */
 function getEdit({document, start, end}, {text, removesAllLines}) {
@@ -36,19 +35,17 @@ function selectResult(target, {start, text}, result) {
 }
 
 /**
- * Returns the change that `tool` makes to `state`, `{document, selection}`,
- * with a `message` for the user. It has no `edit` if nothing changes.
- * Throws a ToolError if the tool refuses.
+ * Returns the change that `tool` makes to `target`, with a `message` for the
+ * user. It has no `edit` if nothing changes. Throws a ToolError if the tool refuses.
  */
-export function getToolChange(state, tool, values) {
-  const target = new Target(state, tool.scope);
+export function getToolChange(tool, target, values) {
   const result = runTool(tool, target, values);
   const fullEdit = getEdit(target, result);
-  const edit = trimEdit(state.document, fullEdit);
+  const edit = trimEdit(target.document, fullEdit);
   if (isEmptyEdit(edit)) {
     return {message: tool.describeNoChange(values)};
   }
-  const document = state.document.replace(edit);
+  const document = target.document.replace(edit);
   return {
     edit,
     document,
