@@ -1,6 +1,6 @@
 import {TOKEN_NAMES} from './languages/tokens';
 
-/** In the order of the text view's `decorationStyles`. Tokens keep their types. */
+/** In the order of the text view's `decorationStyles`. A token's type is its index here too. */
 export const DECORATION_NAMES = [
   ...TOKEN_NAMES,
   'bracket',

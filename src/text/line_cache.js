@@ -1,7 +1,8 @@
 import {MAX_LINE_LENGTH, tokenizeLine} from './languages/tokenize';
 
-/** Lines per generation: more than the largest viewport holds. */
-const GENERATION_SIZE = 500;
+/** In code units, with LINE_OVERHEAD for each line: more than a viewport holds. */
+const GENERATION_SIZE = 60000;
+const LINE_OVERHEAD = 100;
 
 /**
  * Memoizes `tokenizeLine` by state and text, so a line that only moved is not
@@ -13,7 +14,7 @@ export class LineCache {
   /** `Map<state, Map<text, line>>`, as is `previousLines`. */
   lines = new Map();
   previousLines = new Map();
-  lineCount = 0;
+  size = 0;
 
   constructor(tokenizer) {
     this.tokenizer = tokenizer;
@@ -38,16 +39,16 @@ export class LineCache {
   addLine(text, state) {
     const line =
       this.previousLines.get(state)?.get(text) ?? this.createLine(text, state);
-    if (this.lineCount >= GENERATION_SIZE) {
+    if (this.size >= GENERATION_SIZE) {
       this.previousLines = this.lines;
       this.lines = new Map();
-      this.lineCount = 0;
+      this.size = 0;
     }
     if (!this.lines.has(state)) {
       this.lines.set(state, new Map());
     }
     this.lines.get(state).set(text, line);
-    this.lineCount++;
+    this.size += text.length + LINE_OVERHEAD;
     return line;
   }
 

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {Text, View} from 'react-native';
-import {FONTS, getLineHeight, MAX_FONT_SIZE} from '../../theme/fonts';
+import {FONTS, getLineHeight} from '../../theme/fonts';
 import {RADIUS} from '../../theme/metrics';
 import {createStylesHook, useStores} from '../context';
 import {CODE_TEXT_STYLE} from '../controls/label';
@@ -10,13 +10,11 @@ const SAMPLE_LINES = [
   '# Lisbon in March',
   '- [x] Book the **flat**',
   '[times](tram.md) and `keys`',
-  '> Four days, *one* bag.',
-  '1. Alfama, slowly',
-  '2. Belém by train',
+  '> Four days, one bag.',
 ];
 /** Fixed, so that the font size buttons stay under the finger. */
-const TEXT_HEIGHT = 2 * getLineHeight(MAX_FONT_SIZE);
-const LINE_NUMBER_SCALE = 0.85;
+const TEXT_HEIGHT = 76;
+const LINE_NUMBER_SCALE = 0.86;
 
 /** As many lines of Markdown as fit, drawn with the current settings. */
 export const EditorSample = observer(function EditorSample({style}) {
@@ -62,7 +60,7 @@ const useStyles = createStylesHook(({colors}) => ({
     borderColor: colors.border,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    height: TEXT_HEIGHT + 12,
+    height: TEXT_HEIGHT + 14,
     justifyContent: 'center',
     paddingHorizontal: 14,
   },
