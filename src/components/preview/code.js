@@ -14,10 +14,12 @@ export function InlineCode({tnode, style}) {
   const styles = useStyles();
   const fontSize = style.fontSize * INLINE_FONT_SCALE;
   return (
-    <Text {...TEXT_PROPS} style={[style, styles.inline]}>
-      {INLINE_PADDING}
-      <Text style={[styles.inlineText, {fontSize}]}>{tnode.data}</Text>
-      {INLINE_PADDING}
+    <Text {...TEXT_PROPS} style={style}>
+      <Text style={styles.inline}>
+        {INLINE_PADDING}
+        <Text style={[styles.inlineText, {fontSize}]}>{tnode.data}</Text>
+        {INLINE_PADDING}
+      </Text>
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import {RenderHTMLSource} from '@native-html/render';
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {isHiddenBlock} from '../../text/markdown/blocks';
 import {renderBlockHtml} from '../../text/markdown/html';
 import {BLOCK_GAP, ITEM_GAP} from './typography';
 
@@ -8,10 +9,11 @@ const HEADING_GAPS = {h1: 28, h2: 24, h3: 20, h4: 18, h5: 18, h6: 18};
 const GAP_BELOW_HEADING = 8;
 /** Keeps the number of rows on screen finite where many are empty. */
 const MIN_HEIGHT = 8;
+const MAX_URGENT_LINE_COUNT = 12;
 
 /** Returns the space above `block`. `previousBlock` is undefined for the first. */
 export function getBlockGap(block, previousBlock) {
-  if (!previousBlock) {
+  if (!previousBlock || isHiddenBlock(previousBlock)) {
     return 0;
   }
   switch (block.context.type) {
@@ -27,16 +29,31 @@ export function getBlockGap(block, previousBlock) {
   }
 }
 
+/**
+ * A long block updates in a background render, which yields to keystrokes. A
+ * short one updates at once, in the same frame as the rows that it moves.
+ */
+function BlockHtml({html, isLong, width}) {
+  const deferredHtml = useDeferredValue(html);
+  const source = {html: isLong ? deferredHtml : html};
+  return <RenderHTMLSource source={source} contentWidth={width} />;
+}
+
 export const PreviewBlock = memo(function PreviewBlock({
   block,
   references,
   gap,
   width,
 }) {
-  const source = {html: renderBlockHtml(block, references)};
   return (
     <View style={[styles.block, {paddingTop: gap, width}]}>
-      <RenderHTMLSource source={source} contentWidth={width} />
+      {/* The key keeps a recycled row from showing the state of its previous block. */}
+      <BlockHtml
+        key={block.key}
+        html={renderBlockHtml(block, references)}
+        isLong={block.lineCount > MAX_URGENT_LINE_COUNT}
+        width={width}
+      />
     </View>
   );
 });

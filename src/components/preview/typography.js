@@ -2,20 +2,24 @@ import {MAX_FONT_SCALE} from '../../theme/metrics';
 
 export const BODY_FONT_SIZE = 16;
 export const BODY_LINE_HEIGHT = 25;
-export const TABLE_FONT_SIZE = 15;
 /** The space between paragraphs, and between list items. */
 export const BLOCK_GAP = 14;
 export const ITEM_GAP = 4;
 
 export const TEXT_PROPS = {maxFontSizeMultiplier: MAX_FONT_SCALE.content};
 
+/** By the cell's role, which is also its HTML class. */
+export const CELL_STYLES = {
+  cell: {fontSize: 15, lineHeight: 21},
+  columnheader: {fontSize: 15, lineHeight: 21, fontWeight: '600'},
+};
+
 function createHeadingStyle(fontSize, lineHeight, letterSpacing) {
   return {fontSize, lineHeight, letterSpacing, fontWeight: '700'};
 }
 
-/** Returns the `baseStyle` and `tagsStyles` of the HTML renderer. */
+/** Returns the style props of the HTML renderer. */
 export function createHtmlStyles({colors}) {
-  const cell = {fontSize: TABLE_FONT_SIZE, lineHeight: 21};
   return {
     baseStyle: {
       color: colors.text,
@@ -34,8 +38,7 @@ export function createHtmlStyles({colors}) {
       s: {textDecorationLine: 'line-through'},
       a: {color: colors.accentText, textDecorationLine: 'underline'},
       blockquote: {color: colors.secondaryText},
-      th: {...cell, fontWeight: '600'},
-      td: cell,
     },
+    classesStyles: CELL_STYLES,
   };
 }

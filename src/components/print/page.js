@@ -15,11 +15,21 @@ function PrintedText({job, style, ...props}) {
   return (
     <Text
       allowFontScaling={false}
-      numberOfLines={1}
-      ellipsizeMode="middle"
       {...props}
       style={[styles.text, {fontFamily: job.fontName}, style]}
     />
+  );
+}
+
+function Caption({job, text}) {
+  return (
+    <PrintedText
+      job={job}
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      style={styles.caption}>
+      {text}
+    </PrintedText>
   );
 }
 
@@ -52,27 +62,15 @@ export function Page({job, layout, scale}) {
       <View style={styles.clip}>
         <View style={[styles.page, pageLayout]}>
           <View style={styles.header}>
-            {job.hasHeader && (
-              <PrintedText job={job} style={styles.caption}>
-                {job.title}
-              </PrintedText>
-            )}
+            {job.hasHeader && <Caption job={job} text={job.title} />}
           </View>
-          <View style={styles.body}>
-            <PrintedText
-              job={job}
-              numberOfLines={rowCount}
-              ellipsizeMode="clip"
-              style={{fontSize: job.fontSize, lineHeight}}>
+          <View style={[styles.body, {maxHeight: rowCount * lineHeight}]}>
+            <PrintedText job={job} style={{fontSize: job.fontSize, lineHeight}}>
               {getFirstPageText(job, rowCount)}
             </PrintedText>
           </View>
           <View style={styles.footer}>
-            {job.hasFooter && (
-              <PrintedText job={job} style={styles.caption}>
-                {footer}
-              </PrintedText>
-            )}
+            {job.hasFooter && <Caption job={job} text={footer} />}
           </View>
         </View>
       </View>
@@ -88,8 +86,12 @@ const styles = StyleSheet.create({
   clip: {flex: 1, overflow: 'hidden'},
   page: {position: 'absolute', transformOrigin: 'top left'},
   header: {height: CAPTION_HEIGHT},
-  body: {flex: 1, overflow: 'hidden'},
-  footer: {height: CAPTION_HEIGHT, justifyContent: 'flex-end'},
+  body: {overflow: 'hidden'},
+  footer: {
+    height: CAPTION_HEIGHT,
+    justifyContent: 'flex-end',
+    marginTop: 'auto',
+  },
   text: {...CODE_TEXT_STYLE, color: INK_COLOR},
   caption: {fontSize: CAPTION_FONT_SIZE, textAlign: 'center'},
 });

@@ -13,6 +13,8 @@ import {limitLineLength, numberListItems, parseBlockTokens} from './parser';
 export const WINDOW_LINE_COUNT = 48;
 /** A window also ends with the line that reaches this length. */
 const WINDOW_LENGTH = 4096;
+/** The `type` of a block at whose first line no element starts. */
+const UNTYPED = 'none';
 
 function getWindowLines(document, lineIndex) {
   const endOffset = document.getLineStart(lineIndex) + WINDOW_LENGTH;
@@ -28,11 +30,16 @@ export function getBlockSource({context, text}) {
   return `${[...context.prefixLines, text].join('\n')}\n`;
 }
 
+/** True for the blank lines and link definitions at the top of a document. */
+export function isHiddenBlock({type, context}) {
+  return type === UNTYPED && context.type === 'root';
+}
+
 /** Returns `{lineIndex, type, context, hasDefinitions}` for each block in `tokens`. */
 function findBlockStarts(tokens, context) {
   const firstLineIndex = context.prefixLines.length;
   const starts = [
-    {lineIndex: firstLineIndex, type: 'div', context, hasDefinitions: false},
+    {lineIndex: firstLineIndex, type: UNTYPED, context, hasDefinitions: false},
   ];
   let definitionEnd = -1;
   tokens.forEach((token, index) => {

@@ -5,6 +5,7 @@
 import {getBlockSource} from './blocks';
 import {createParser, numberListItems} from './parser';
 import {removePrefix} from './prefix';
+import {collapseTables} from './tables';
 
 const TASK_MARKER = /^\[([ xX])\](\s+|$)/;
 
@@ -63,23 +64,43 @@ function renderCode(tokens, index) {
   return `<pre ${attributes.filter(Boolean).join(' ')}></pre>\n`;
 }
 
-/** An image that is alone in its text is a `figure`, and any other is a `span`. */
+/** Runs after inline parsing. An image that fills a paragraph replaces it. */
+function markFigures({tokens}) {
+  tokens.forEach(({type}, index) => {
+    const children =
+      type === 'paragraph_open' ? tokens[index + 1].children : [];
+    if (children.length === 1 && children[0].type === 'image') {
+      children[0].tag = 'figure';
+      tokens[index].hidden = true;
+      tokens[index + 2].hidden = true;
+    }
+  });
+}
+
 function renderImage(tokens, index, options, environment, renderer) {
-  const {children} = tokens[index];
+  const {children, tag} = tokens[index];
   const altText = escapeHtml(
     renderer.renderInlineAsText(children ?? [], options, environment) ||
       'Image',
   );
-  return tokens.length === 1
+  return tag === 'figure'
     ? `<figure data-alt="${altText}"></figure>`
     : `<span>${altText}</span>`;
 }
 
+function renderTable(tokens, index) {
+  const json = JSON.stringify(tokens[index].meta);
+  return `<table data-table="${escapeHtml(json)}"></table>\n`;
+}
+
 parser.core.ruler.before('inline', 'prepare_block', prepareBlockTokens);
+parser.core.ruler.push('mark_figures', markFigures);
+parser.core.ruler.push('collapse_tables', collapseTables);
 Object.assign(parser.renderer.rules, {
   fence: renderCode,
   code_block: renderCode,
   image: renderImage,
+  table: renderTable,
 });
 
 /** Returns the HTML of `block`, whose links resolve in the document's `references`. */

@@ -5,6 +5,7 @@ import {
   isBlankOutline,
 } from '../../../src/text/markdown/outline';
 import {createParser} from '../../../src/text/markdown/parser';
+import {collapseTables} from '../../../src/text/markdown/tables';
 import {createLines, parseEdit, parseText, renderText} from './support';
 
 // prettier-ignore
@@ -78,8 +79,12 @@ describe('blocks', () => {
 
   test('shows the text that one parse of the whole document does', () => {
     const parser = createParser();
+    parser.core.ruler.push('collapse_tables', collapseTables);
+    parser.renderer.rules.table = (tokens, index) =>
+      parser.utils.escapeHtml(JSON.stringify(tokens[index].meta));
     const getContent = html =>
       html
+        .replace(/<table data-table="([^"]*)"/g, '$1<table')
         .replace(/<pre data-info="[^"]*" data-code="([^"]*)"/g, '$1<pre')
         .replace(/<(?!a )[^>]*>|\s/g, '');
     fc.assert(

@@ -1,3 +1,4 @@
+import {decodeHTMLStrict} from 'entities';
 import {TextDocument} from '../../../src/text/document';
 import {getChangedRange} from '../../../src/text/edits';
 import {renderBlockHtml} from '../../../src/text/markdown/html';
@@ -29,6 +30,14 @@ export function renderText(text) {
   return blocks.map(block =>
     renderBlockHtml(block, references).replace(/>\n/g, '>'),
   );
+}
+
+/** Returns the `{alignments, rows}` of each table in the blocks of `text`. */
+export function renderTables(text) {
+  const matches = renderText(text)
+    .join('')
+    .matchAll(/data-table="(.*?)"/g);
+  return Array.from(matches, match => JSON.parse(decodeHTMLStrict(match[1])));
 }
 
 export function createLines(lineCount, createLine) {
