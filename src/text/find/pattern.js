@@ -42,7 +42,9 @@ export function compilePattern({text, caseSensitive, wholeWord, regex}) {
     probe: isMultiline ? new RegExp(probeSource, `${base.flags}y`) : null,
     isRegex: regex,
     isWholeWord: wholeWord,
-    canSplitPair: regex && !base.unicode,
+    canSplitPair: regex ? !base.unicode : HALF_PAIR_AT_EDGE.test(text),
+    /** Set if every match is this very text. */
+    exactText: caseSensitive && !regex ? text : null,
     /** Maps a chunk to its matches, unless a match can span lines. */
     chunkMatches: new WeakMap(),
   };
@@ -83,9 +85,9 @@ function probeMatchStart(probe, text, from, to) {
  * is not tried much beyond `to`, which keeps the call short in a long `text`.
  */
 export function forEachMatch(pattern, text, from, to, visit) {
-  const {expression, isRegex, isWholeWord} = pattern;
+  const {expression, isRegex, isWholeWord, canSplitPair} = pattern;
   const probe = to <= text.length ? pattern.probe : null;
-  const needsCheck = isRegex || isWholeWord;
+  const needsCheck = isRegex || isWholeWord || canSplitPair;
   let offset = from;
   while (offset < to) {
     if (probe) {

@@ -1,3 +1,4 @@
+import {getEditToText, isEmptyEdit} from '../edits';
 import {normalizeLineEndings} from '../line_endings';
 import {forEachMatch} from './pattern';
 
@@ -29,15 +30,18 @@ function parseReference(reference, groupCount) {
     : () => reference;
 }
 
-/** Returns a function from a match to its replacement. `sample` is any match of `pattern`. */
-function compileTemplate(pattern, replacement, sample) {
+/** Returns the user's `replacement` in the syntax of `String.prototype.replace`. */
+function createTemplate({isRegex}, replacement) {
   const text = normalizeLineEndings(replacement);
-  if (!pattern.isRegex) {
-    return () => text;
-  }
+  return isRegex
+    ? text.replace(/\\[nt\\]/g, escape => ESCAPES[escape])
+    : text.split('$').join('$$');
+}
+
+/** Returns a function from a match to its replacement. `sample` is any match of the pattern. */
+function compileTemplate(template, sample) {
   // Text and references alternate in `parts`.
-  const parts = text
-    .replace(/\\[nt\\]/g, escape => ESCAPES[escape])
+  const parts = template
     .split(sample.groups ? ANY_REFERENCE : NUMBERED_REFERENCE)
     .map((part, index) =>
       index % 2 === 0 ? part : parseReference(part, sample.length - 1),
@@ -54,56 +58,58 @@ function compileTemplate(pattern, replacement, sample) {
 /** Returns the edit that replaces the match that `selection` covers exactly, or null. */
 export function replaceMatch(document, pattern, replacement, selection) {
   const {start} = selection;
+  const text = document.getText();
+  const template = createTemplate(pattern, replacement);
   let edit = null;
-  forEachMatch(
-    pattern,
-    document.getText(),
-    start,
-    start + 1,
-    (match, _, end) => {
-      if (end === selection.end) {
-        const text = compileTemplate(pattern, replacement, match)(match);
-        edit = {start, end, text};
-      }
-    },
-  );
+  forEachMatch(pattern, text, start, start + 1, (match, _, end) => {
+    if (end === selection.end) {
+      edit = {start, end, text: compileTemplate(template, match)(match)};
+    }
+  });
   return edit;
 }
 
-function replaceEachMatch(text, pattern, replacement) {
+function replaceCheckedMatches(text, pattern, template) {
   const pieces = [];
   let expand = null;
-  let firstStart = 0;
-  let lastEnd = 0;
+  let offset = 0;
   forEachMatch(pattern, text, 0, Infinity, (match, start, end) => {
-    if (expand === null) {
-      expand = compileTemplate(pattern, replacement, match);
-      firstStart = lastEnd = start;
-    }
-    pieces.push(text.slice(lastEnd, start), expand(match));
-    lastEnd = end;
+    expand ??= compileTemplate(template, match);
+    pieces.push(text.slice(offset, start), expand(match));
+    offset = end;
   });
-  const edit = {start: firstStart, end: lastEnd, text: pieces.join('')};
-  return {count: pieces.length / 2, edit};
+  return {
+    count: pieces.length / 2,
+    result: pieces.join('') + text.slice(offset),
+  };
 }
 
-/** A literal match needs no check and no expansion, so one `split` finds them all. */
-function replaceLiteralMatches(text, pattern, replacement) {
-  const pieces = text.split(pattern.expression);
-  const count = pieces.length - 1;
-  const start = pieces[0].length;
-  const end = text.length - pieces[count].length;
-  pieces[0] = pieces[count] = '';
-  const separator = normalizeLineEndings(replacement);
-  return {count, edit: {start, end, text: pieces.join(separator)}};
+/** The engine's own loops are several times faster, but cannot skip a match. */
+function replaceInText(text, pattern, replacement) {
+  const {expression, isRegex, isWholeWord, canSplitPair} = pattern;
+  const template = createTemplate(pattern, replacement);
+  if (isWholeWord || canSplitPair) {
+    return replaceCheckedMatches(text, pattern, template);
+  }
+  if (!isRegex) {
+    const pieces = text.split(pattern.exactText ?? expression);
+    const result = pieces.join(normalizeLineEndings(replacement));
+    return {count: pieces.length - 1, result};
+  }
+  const matches = text.match(expression) ?? [];
+  // An engine can place an empty match inside a surrogate pair.
+  return matches.includes('')
+    ? replaceCheckedMatches(text, pattern, template)
+    : {count: matches.length, result: text.replace(expression, template)};
 }
 
-/** Returns `{count, edit}`. The one edit spans the matches, and is null without any. */
+/** Returns `{count, edit}`, with one `edit` for all matches, or null if the text stays the same. */
 export function replaceAllMatches(document, pattern, replacement) {
-  const replace =
-    pattern.isRegex || pattern.isWholeWord
-      ? replaceEachMatch
-      : replaceLiteralMatches;
-  const {count, edit} = replace(document.getText(), pattern, replacement);
-  return {count, edit: count > 0 ? edit : null};
+  const {count, result} = replaceInText(
+    document.getText(),
+    pattern,
+    replacement,
+  );
+  const edit = getEditToText(document, result);
+  return {count, edit: isEmptyEdit(edit) ? null : edit};
 }
