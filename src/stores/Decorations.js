@@ -71,7 +71,8 @@ export class Decorations {
     const isNearViewport =
       cursor >= startOffset - MAX_PAIR_DISTANCE &&
       cursor <= endOffset + MAX_PAIR_DISTANCE;
-    if (isNearViewport && isEmptySelection(tab.selection)) {
+    const hasCursor = this.editor.isFocused && isEmptySelection(tab.selection);
+    if (hasCursor && isNearViewport) {
       findMatchingPair(this.getHighlighter(tab), cursor)?.forEach(offset =>
         ranges.push(offset, offset + 1, DECORATION.bracket),
       );

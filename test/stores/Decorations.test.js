@@ -111,13 +111,20 @@ test('finishes a scan in later time slices', async () => {
 
 test('marks the pair beside the cursor', async () => {
   const app = await launchWithFile('a (b)');
+  app.view.setFocused(true);
   await selectText(app, 2);
   expect(getDecoratedTexts(app, 'bracket')).toEqual(['(', ')']);
 });
 
 test('marks no pair while text is selected', async () => {
   const app = await launchWithFile('(b)');
+  app.view.setFocused(true);
   await selectText(app, 0, 2);
+  expect(getDecoratedTexts(app, 'bracket')).toEqual([]);
+});
+
+test('marks no pair without focus', async () => {
+  const app = await launchWithFile('(b)');
   expect(getDecoratedTexts(app, 'bracket')).toEqual([]);
 });
 
