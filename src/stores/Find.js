@@ -220,7 +220,7 @@ export class Find {
     const {pattern, query} = this;
     return this.commandQueue.run(() => {
       const tab = this.workspace.activeTab;
-      const canRun = pattern && pattern === this.pattern && tab?.isEditable;
+      const canRun = pattern && pattern === this.pattern && tab;
       return canRun ? command(tab, pattern, query.replacement) : undefined;
     });
   }

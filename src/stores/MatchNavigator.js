@@ -43,24 +43,25 @@ export class MatchNavigator {
       tabs: [tab],
       direction: 1,
       origin,
-      findFirst: search => search.findNext(origin),
+      findFromCursor: search => search.findNext(origin),
     });
   }
 
   /** `direction` is 1 or -1. Resolves to false if there is no match. */
   selectAdjacentMatch(direction) {
+    const {tabs} = this.find;
     const {activeTab} = this.workspace;
     const {selection} = activeTab;
-    const tabs = this.find.tabs.filter(tab => tab.isLoaded);
     const activeIndex = tabs.indexOf(activeTab);
-    const orderedTabs = tabs.map(
-      (_, distance) =>
-        tabs[(activeIndex + distance * direction + tabs.length) % tabs.length],
-    );
     return this.selectFirstFound({
-      tabs: orderedTabs,
+      tabs: tabs.map(
+        (_, distance) =>
+          tabs[
+            (activeIndex + distance * direction + tabs.length) % tabs.length
+          ],
+      ),
       direction,
-      findFirst: search =>
+      findFromCursor: search =>
         direction > 0
           ? findAfterSelection(search, selection)
           : search.findPrevious(selection.start),
@@ -88,18 +89,21 @@ export class MatchNavigator {
     return found?.match !== null;
   }
 
-  /** Tries `findFirst` in `tabs[0]`, then each other tab, then `tabs[0]` from its other end. */
-  *findAround(pattern, {tabs, direction, findFirst}) {
-    const {searcher} = this.find;
-    let tab = tabs[0];
-    let match = yield* findFirst(searcher.getSearch(pattern, tab));
-    for (let index = 1; match === null && index <= tabs.length; index++) {
-      tab = tabs[index % tabs.length];
-      const search = searcher.getSearch(pattern, tab);
-      match = yield* direction > 0
-        ? search.findNext(0)
-        : search.findPrevious(Infinity);
+  /** Searches `tabs[0]` from its cursor, each other tab, and then the whole of `tabs[0]`. */
+  *findAround(pattern, {tabs, direction, findFromCursor}) {
+    const findFromEdge = search =>
+      direction > 0 ? search.findNext(0) : search.findPrevious(Infinity);
+    for (const [index, tab] of [...tabs, tabs[0]].entries()) {
+      if (tab.isLoaded) {
+        const findMatch = index === 0 ? findFromCursor : findFromEdge;
+        const match = yield* findMatch(
+          this.find.searcher.getSearch(pattern, tab),
+        );
+        if (match) {
+          return {tab, match};
+        }
+      }
     }
-    return {tab, match};
+    return {match: null};
   }
 }

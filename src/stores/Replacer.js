@@ -33,6 +33,8 @@ function computeReplaceAll({document, selection}, pattern, replacement) {
 
 /** Applies the find bar's replacement. Each tab's change is one undo step. */
 export class Replacer {
+  allTabsTask = null;
+
   constructor({platform, workspace, editor, loader, toast}, runner) {
     this.dialogs = platform.dialogs;
     this.workspace = workspace;
@@ -46,7 +48,8 @@ export class Replacer {
   replaceSelection(tab, pattern, replacement) {
     return this.runner.run(pattern, () =>
       this.editor.requestEdit(tab, ({document, selection}) => {
-        const edit = replaceMatch(document, pattern, replacement, selection);
+        const edit =
+          document && replaceMatch(document, pattern, replacement, selection);
         return (
           edit && {edit, selection: createCursor(edit.start + edit.text.length)}
         );
@@ -65,13 +68,25 @@ export class Replacer {
   }
 
   async replaceInTab(tab, pattern, replacement) {
-    const count = await this.replaceMatches(tab, pattern, replacement);
+    const count = tab.isLoaded
+      ? await this.replaceMatches(tab, pattern, replacement)
+      : null;
     if (count !== null) {
       this.toast.show({message: `Replaced ${formatMatchCount(count)}`});
     }
   }
 
-  async replaceInAllTabs(pattern, replacement) {
+  /** Counting takes a moment, in which a second tap must not ask again. */
+  replaceInAllTabs(pattern, replacement) {
+    this.allTabsTask ??= this.confirmAndReplace(pattern, replacement).finally(
+      () => {
+        this.allTabsTask = null;
+      },
+    );
+    return this.allTabsTask;
+  }
+
+  async confirmAndReplace(pattern, replacement) {
     const allTabs = this.workspace.tabs;
     await Promise.all(allTabs.map(tab => this.loader.ensureLoaded(tab)));
     const tabs = allTabs.filter(tab => tab.isLoaded);

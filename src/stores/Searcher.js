@@ -15,6 +15,8 @@ export class Searcher {
   /** `{pattern, tabMatches, count, hasMore}`, or null. */
   results = null;
   isSearching = false;
+  /** Maps a tab to its latest `DocumentSearch`. */
+  searches = new WeakMap();
   /** Increases to cancel the search in progress. */
   searchId = 0;
   timer = null;
@@ -56,12 +58,13 @@ export class Searcher {
     return this.results?.tabMatches.find(matches => matches.tab === tab);
   }
 
-  /** Reuses the results' search while it is current. */
+  /** The results and the commands share one search of a tab's current text. */
   getSearch(pattern, tab) {
-    const search = this.getTabMatches(tab)?.search;
-    return search?.pattern === pattern && search.document === tab.document
-      ? search
-      : new DocumentSearch(pattern, tab.document);
+    const search = this.searches.get(tab);
+    if (search?.pattern !== pattern || search.document !== tab.document) {
+      this.searches.set(tab, new DocumentSearch(pattern, tab.document));
+    }
+    return this.searches.get(tab);
   }
 
   cancel() {
@@ -82,6 +85,7 @@ export class Searcher {
     if (inputs === null) {
       this.cancel();
       this.publish(null);
+      this.searches = new WeakMap();
     } else if (
       inputs.pattern !== previous?.pattern ||
       !compareShallow(inputs.tabs, previous.tabs)

@@ -33,8 +33,8 @@ test('writes drafts before a regex runs', async () => {
   await typeText(app, 'draft');
   const {database} = app.platform;
   // The app hangs in the regex, so no later write arrives.
-  await searchWithHook(app, () => (database.failsWrites = true));
-  database.failsWrites = false;
+  await searchWithHook(app, () => (database.remainingWriteCount = 0));
+  database.remainingWriteCount = Infinity;
   const {view} = await relaunchApp(app);
   expect(view.text).toBe('draft');
 });

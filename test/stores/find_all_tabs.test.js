@@ -100,6 +100,15 @@ test.each([
   expect(app.workspace.activeTab.displayName).toBe(expected);
 });
 
+test('next moves on from a tab that cannot be read', async () => {
+  const app = await relaunchWithFiles('a', 'a');
+  app.platform.files.contents.delete('1.txt');
+  await openFind(app, QUERY);
+  app.workspace.activateTab(app.workspace.tabs[0]);
+  await finishCommand(app.find.selectNextMatch());
+  expect(app.workspace.activeTab.displayName).toBe('2.txt');
+});
+
 describe('replace all in all tabs', () => {
   async function replaceAll(app, answer) {
     await openFind(app, QUERY);
@@ -113,6 +122,13 @@ describe('replace all in all tabs', () => {
     expect(app.platform.dialogs.requests[0].title).toBe(
       'Replace 10,002 matches in 2 tabs?',
     );
+  });
+
+  test('asks once for a double tap', async () => {
+    const app = await launchWithFiles('a');
+    await openFind(app, QUERY);
+    await finishCommand([app.find.replaceAll(), app.find.replaceAll()]);
+    expect(app.platform.dialogs.requests).toHaveLength(1);
   });
 
   test('names the tabs that it has to skip', async () => {

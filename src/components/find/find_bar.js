@@ -5,7 +5,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {createStylesHook, useIsWide, useStores} from '../context';
 import {Chip} from '../controls/chip';
 import {IconButton} from '../controls/icon_button';
@@ -120,17 +120,17 @@ export const FindBar = observer(function FindBar() {
       )}
       {(!isLow || isExpanded) && (
         <View style={[styles.row, !isInline && styles.lastRow]}>
-          <ReplacementField onSubmit={isListOverText ? undefined : replace} />
+          <ReplacementField
+            onSubmit={isListOverText ? Keyboard.dismiss : replace}
+          />
           {!isListOverText && (
             <View style={[styles.actions, isInline && inlineControlsStyle]}>
               <Chip title="Replace" isDisabled={isDisabled} onPress={replace} />
-              {!find.isShowingResults && (
-                <Chip
-                  title="Replace All"
-                  isDisabled={isDisabled}
-                  onPress={() => find.replaceAll()}
-                />
-              )}
+              <Chip
+                title="Replace All"
+                isDisabled={isDisabled}
+                onPress={() => find.replaceAll()}
+              />
             </View>
           )}
         </View>

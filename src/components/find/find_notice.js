@@ -29,7 +29,12 @@ export const FindNotice = observer(function FindNotice() {
   const color = failure ? 'danger' : 'secondaryText';
   return (
     <View style={styles.notice}>
-      <Icon glyph={failure ? CircleAlert : Info} size={14} color={color} />
+      <Icon
+        glyph={failure ? CircleAlert : Info}
+        size={14}
+        color={color}
+        style={styles.icon}
+      />
       <Label variant="caption" color={color} style={styles.message}>
         {message}
       </Label>
@@ -49,5 +54,6 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     paddingRight: 8,
   },
+  icon: {flexShrink: 0},
   message: {flexShrink: 1},
 });

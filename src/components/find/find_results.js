@@ -11,8 +11,13 @@ import {Button} from '../controls/button';
 import {EmptyState} from '../controls/empty_state';
 import {ResultList} from './result_list';
 
-/** In a lower pane, as above a phone's keyboard, the list takes all the room. */
-const MIN_HEIGHT_FOR_BUTTON = 160;
+const MIN_HEIGHT_FOR_BUTTON = {searching: 320, replacing: 160};
+
+/** Above a phone's keyboard the list needs the room, unless a replacement has been typed. */
+function hasRoomForButton({find, keyboard}, height) {
+  const task = find.query.replacement ? 'replacing' : 'searching';
+  return !keyboard.isVisible || height >= MIN_HEIGHT_FOR_BUTTON[task];
+}
 
 /** Returns the props of the pane's `EmptyState`, or null if there is a list. */
 function getEmptyState(find) {
@@ -44,7 +49,8 @@ function getListKey({results, loadingTabs}) {
 }
 
 export const FindResults = observer(function FindResults() {
-  const {find} = useStores();
+  const stores = useStores();
+  const {find} = stores;
   const [layout, setLayout] = useState(null);
   const emptyState = getEmptyState(find);
   return (
@@ -58,7 +64,7 @@ export const FindResults = observer(function FindResults() {
       ) : (
         layout && <ResultList key={getListKey(find)} width={layout.width} />
       )}
-      {find.hasMatches && layout?.height >= MIN_HEIGHT_FOR_BUTTON && (
+      {find.hasMatches && hasRoomForButton(stores, layout?.height) && (
         <Button
           title="Replace all in all tabs"
           onPress={() => find.replaceAll()}

@@ -65,7 +65,10 @@ export const ResultList = observer(function ResultList({width}) {
   }, [isLoaded, currentItemIndex]);
 
   const runInText = command => () => {
-    find.setListHidden(!isWide);
+    if (!isWide) {
+      find.setListHidden(true);
+      Keyboard.dismiss();
+    }
     command();
   };
 

@@ -20,6 +20,13 @@ function collectMatches(pattern, text, from, to, origin) {
   return {starts, ends};
 }
 
+/** Returns `{start, end}` in the document, or null if there is no match at `index`. */
+function getMatchIn({starts, ends}, index, origin) {
+  return index in starts
+    ? {start: origin + starts[index], end: origin + ends[index]}
+    : null;
+}
+
 /** Returns how many of the ascending `values` are less than `limit`. */
 function countBelow(values, limit) {
   return values[0] < limit ? findFloorIndex(values, limit - 1) + 1 : 0;
@@ -33,6 +40,8 @@ function countBelow(values, limit) {
 export class DocumentSearch {
   /** Indexed by chunk, with a hole for each one that has not been searched. */
   matchesByChunk = [];
+  /** For each chunk that starts inside a match, that match. */
+  spanningMatches = [];
   /** The number of matches before each counted chunk. */
   matchOffsets = [];
   /** The whole text, which only a pattern that can span lines needs. */
@@ -73,35 +82,30 @@ export class DocumentSearch {
   }
 
   searchInText(chunkIndex) {
-    const origin = this.document.chunkOffsets[chunkIndex];
-    const from = Math.max(origin, this.getMatchBefore(chunkIndex)?.end ?? 0);
+    const {pattern, document, spanningMatches} = this;
+    const origin = document.chunkOffsets[chunkIndex];
+    const from = spanningMatches[chunkIndex]?.end ?? origin;
     const to = origin + this.getStartLimit(chunkIndex);
-    this.text ??= this.document.getText();
-    return collectMatches(this.pattern, this.text, from, to, origin);
+    this.text ??= document.getText();
+    const matches = collectMatches(pattern, this.text, from, to, origin);
+    const last = getMatchIn(matches, matches.starts.length - 1, origin);
+    for (
+      let next = chunkIndex + 1;
+      document.chunkOffsets[next] < last?.end;
+      next++
+    ) {
+      spanningMatches[next] = last;
+    }
+    return matches;
   }
 
   getChunkMatches(chunkIndex) {
     return this.matchesByChunk[chunkIndex] ?? NO_MATCHES;
   }
 
-  /** Returns `{start, end}`, or null if the chunk has no match at `index`. */
   getMatch(chunkIndex, index) {
-    const {starts, ends} = this.getChunkMatches(chunkIndex);
     const origin = this.document.chunkOffsets[chunkIndex];
-    return index in starts
-      ? {start: origin + starts[index], end: origin + ends[index]}
-      : null;
-  }
-
-  /** Returns the last match that starts before the chunk, or null. */
-  getMatchBefore(chunkIndex) {
-    for (let index = chunkIndex - 1; index >= 0; index--) {
-      const {length} = this.getChunkMatches(index).starts;
-      if (length > 0) {
-        return this.getMatch(index, length - 1);
-      }
-    }
-    return null;
+    return getMatchIn(this.getChunkMatches(chunkIndex), index, origin);
   }
 
   /** Returns how many of the chunk's matches start before the document's `offset`. */
@@ -131,8 +135,16 @@ export class DocumentSearch {
     }
   }
 
+  /** Where a match can span chunks, those of one chunk depend on the chunks above it. */
+  *searchDependencies() {
+    if (this.pattern.probe) {
+      yield* this.countMatches(MAX_MATCH_COUNT);
+    }
+  }
+
   /** Returns the first match that starts at or after `offset`, or null. */
   *findNext(offset) {
+    yield* this.searchDependencies();
     const {document} = this;
     let index = document.getChunkIndex(offset);
     for (; index < document.chunks.length; index++) {
@@ -151,6 +163,7 @@ export class DocumentSearch {
 
   /** Returns the last match that starts before `offset`, or null. */
   *findPrevious(offset) {
+    yield* this.searchDependencies();
     for (let index = this.document.getChunkIndex(offset); index >= 0; index--) {
       this.searchChunk(index);
       const count = this.countMatchesBefore(index, offset);
@@ -189,7 +202,7 @@ export class DocumentSearch {
     const {document} = this;
     const first = document.getChunkIndex(start);
     const last = document.getChunkIndex(end);
-    const spanning = this.pattern.probe && this.getMatchBefore(first);
+    const spanning = this.spanningMatches[first];
     const ranges = spanning?.end > start ? [spanning.start, spanning.end] : [];
     for (let chunkIndex = first; chunkIndex <= last; chunkIndex++) {
       const {starts, ends} = this.getChunkMatches(chunkIndex);

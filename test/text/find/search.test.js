@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import {TextDocument} from '../../../src/text/document';
 import {compilePattern} from '../../../src/text/find/pattern';
 import {DocumentSearch} from '../../../src/text/find/search';
-import {runToEnd, searchText} from '../../support/find';
+import {
+  createLineChunkedDocument,
+  runToEnd,
+  searchText,
+} from '../../support/find';
 
 function findRanges(text, query) {
   return searchText(text, query).getRanges(0, text.length);
@@ -97,6 +101,13 @@ describe('a search', () => {
   test('reports a match that began above the range', () => {
     const search = searchText('a\nb\nc', {text: 'a[^]*', regex: true});
     expect(search.getRanges(4, 5)).toEqual([0, 5]);
+  });
+
+  test('finds no next match inside one that spans chunks', () => {
+    const pattern = compilePattern({text: '"[^"]*"', regex: true});
+    const document = createLineChunkedDocument('"a\nb" "c"');
+    const search = new DocumentSearch(pattern, document);
+    expect(runToEnd(search.findNext(3))).toEqual({start: 6, end: 9});
   });
 
   test('numbers matches across chunks', () => {
