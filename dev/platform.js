@@ -6,6 +6,7 @@ import {createFiles} from './fakes/files';
 import {keepFocusOnTap} from './fakes/focus';
 import {createKeyboard} from './fakes/keyboard';
 import {createLifecycle} from './fakes/lifecycle';
+import {preventScrollAfterLongPress} from './fakes/long_press';
 import {createMenuBar} from './fakes/menu_bar';
 import {dialogs} from './system/dialogs';
 import {Menu} from './system/menu';
@@ -18,6 +19,7 @@ export async function createPlatform() {
   // The device registers its fonts before launch, so no text is measured twice.
   await Promise.all([...document.fonts].map(font => font.load()));
   keepFocusOnTap();
+  preventScrollAfterLongPress();
   const serverEvents = new EventSource('/api/events');
 
   return {

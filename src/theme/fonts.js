@@ -20,7 +20,6 @@ export const CODE_FONT = {
   ...FONTS['jetbrains-mono'],
   advance: 0.6,
   ascent: 1.02,
-  descent: 0.3,
 };
 
 export const MIN_FONT_SIZE = 10;

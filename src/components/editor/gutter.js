@@ -14,7 +14,7 @@ const NUMBER_SCALE = 0.86;
 const LEFT_PADDING = 12;
 const RIGHT_PADDING = 8;
 
-/** The line box is the font's own, so its baseline lies one ascent below its top. */
+/** Without a `lineHeight`, the baseline lies one ascent below the top. */
 const LineNumber = memo(function LineNumber({
   number,
   baseline,
@@ -33,7 +33,6 @@ const LineNumber = memo(function LineNumber({
         isCursorLine && styles.cursorLine,
         {
           fontSize,
-          lineHeight: fontSize * (CODE_FONT.ascent + CODE_FONT.descent),
           top: baseline - fontSize * CODE_FONT.ascent,
         },
       ]}>
