@@ -85,9 +85,9 @@ function probeMatchStart(probe, text, from, to) {
  * is not tried much beyond `to`, which keeps the call short in a long `text`.
  */
 export function forEachMatch(pattern, text, from, to, visit) {
-  const {expression, isRegex, isWholeWord, canSplitPair} = pattern;
+  const {expression, isWholeWord, canSplitPair} = pattern;
   const probe = to <= text.length ? pattern.probe : null;
-  const needsCheck = isRegex || isWholeWord || canSplitPair;
+  const needsCheck = isWholeWord || canSplitPair;
   let offset = from;
   while (offset < to) {
     if (probe) {
@@ -100,7 +100,8 @@ export function forEachMatch(pattern, text, from, to, visit) {
     }
     const start = match.index;
     const end = expression.lastIndex;
-    const isMatch = !needsCheck || isAcceptable(pattern, match, end);
+    const isMatch =
+      (end > start && !needsCheck) || isAcceptable(pattern, match, end);
     if (isMatch && visit(match, start, end) === false) {
       return;
     }
