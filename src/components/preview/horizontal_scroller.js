@@ -2,6 +2,9 @@ import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {createStylesHook} from '../context';
 
+/** A smaller overflow hides only a cell's padding. */
+const MIN_SHADED_OVERFLOW = 10;
+
 /** Scrolls `children` sideways, and shades the trailing edge while more is beyond it. */
 export function HorizontalScroller({children}) {
   const styles = useStyles();
@@ -21,7 +24,9 @@ export function HorizontalScroller({children}) {
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      {contentWidth - offset - width > 1 && <View style={styles.shade} />}
+      {contentWidth - offset - width > MIN_SHADED_OVERFLOW && (
+        <View style={styles.shade} />
+      )}
     </View>
   );
 }
@@ -31,6 +36,7 @@ const useStyles = createStylesHook(({colors}) => ({
   shade: {
     ...StyleSheet.absoluteFill,
     boxShadow: `inset -14px 0 12px -12px ${colors.gutterText}`,
+    opacity: 0.35,
     pointerEvents: 'none',
   },
 }));
