@@ -78,7 +78,6 @@ export const Sheet = observer(function Sheet({name, label, isTall, children}) {
       animated={!isMotionReduced}
       openAnimationConfig={SPRING}
       gestureEnabled
-      enableGesturesInScrollView={false}
       keyboardHandlerEnabled={false}
       useBottomSafeAreaPadding={false}
       overlayColor={colors.backdrop}

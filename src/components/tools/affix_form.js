@@ -8,10 +8,10 @@ import {OptionRows} from './option_rows';
 const OPTION_NAMES = ['skipsEmptyLines', 'keepsIndentation', 'numbersLines'];
 const NUMBERING_OPTION_NAMES = [...OPTION_NAMES, 'padsNumbers', 'startNumber'];
 
-function Inputs({form, isCompact}) {
+function Inputs({form, isCompact, onFocus}) {
   const {tools} = useStores();
   const hasRoomForKeyboard = useIsWide() && !isCompact;
-  const fieldProps = {form, isCompact, style: styles.field};
+  const fieldProps = {form, isCompact, onFocus, style: styles.field};
   return (
     <>
       {!isCompact && <ChoiceField form={form} name="mode" />}

@@ -8,7 +8,14 @@ import {TextField} from '../controls/text_field';
 const MAX_WHITESPACE_LENGTH = 4;
 
 /** The text field `name` of `form`. Return applies the form. */
-export function LiteralField({form, name, isCompact, autoFocus, style}) {
+export function LiteralField({
+  form,
+  name,
+  isCompact,
+  autoFocus,
+  onFocus,
+  style,
+}) {
   const {tools} = useStores();
   const {title} = form.tool.fields[name];
   const value = form.values[name];
@@ -22,6 +29,7 @@ export function LiteralField({form, name, isCompact, autoFocus, style}) {
         autoFocus={autoFocus}
         returnKeyType="done"
         value={value}
+        onFocus={onFocus}
         onChangeText={text =>
           tools.setValues({[name]: text.replace(/[\r\n]/g, '')})
         }

@@ -21,7 +21,7 @@ function PresetChips({form, name}) {
   return <ChipRow label={`${title} presets`} chips={chips} />;
 }
 
-function Inputs({form, isCompact}) {
+function Inputs({form, isCompact, onFocus}) {
   const {tools} = useStores();
   const [choiceName] = getFieldNames(form, 'choice');
   const [textName] = getFieldNames(form, 'text');
@@ -34,6 +34,7 @@ function Inputs({form, isCompact}) {
           name={textName}
           isCompact={isCompact}
           autoFocus={tools.hasHardwareKeyboard}
+          onFocus={onFocus}
         />
       )}
       {textName && !isCompact && <PresetChips form={form} name={textName} />}

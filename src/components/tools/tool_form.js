@@ -39,6 +39,7 @@ export const ToolForm = observer(function ToolForm({subtitle, form}) {
     return () => clearInterval(timer);
   }, [tool, tools]);
 
+  const revealInputs = () => bodyRef.current?.scrollTo({y: 0, animated: false});
   // An option that takes typing is the last row, which the keyboard can cover.
   const revealFocusedOption = () =>
     isOptionFocused.current && bodyRef.current.scrollToEnd({animated: false});
@@ -63,6 +64,7 @@ export const ToolForm = observer(function ToolForm({subtitle, form}) {
         reachesBottom={isCompact}
         contentContainerStyle={[
           styles.content,
+          !isCompact && styles.contentAboveFooter,
           isMinimal && styles.minimalContent,
         ]}
         onLayout={event => {
@@ -74,7 +76,7 @@ export const ToolForm = observer(function ToolForm({subtitle, form}) {
           revealFocusedOption();
         }}>
         <View style={styles.group}>
-          <Inputs form={form} isCompact={isCompact} />
+          <Inputs form={form} isCompact={isCompact} onFocus={revealInputs} />
         </View>
         <View style={[styles.preview, isCompact && styles.compactPreview]}>
           <PreviewCard
@@ -102,6 +104,7 @@ export const ToolForm = observer(function ToolForm({subtitle, form}) {
 
 const useStyles = createStylesHook(({colors}) => ({
   content: {gap: 0},
+  contentAboveFooter: {paddingBottom: 4},
   minimalContent: {paddingBottom: 0},
   group: {gap: 12},
   preview: {backgroundColor: colors.toolbarBackground, paddingVertical: 12},

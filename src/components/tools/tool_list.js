@@ -33,7 +33,8 @@ export const ToolList = observer(function ToolList({subtitle}) {
   const {tools} = useStores();
   const {isCompact, isMinimal} = useSheetSpace();
   const [query, setQuery] = useState('');
-  const {sections, bestTool} = searchTools(query);
+  const sections = searchTools(query);
+  const firstResult = query.trim() === '' ? null : sections[0]?.tools[0];
   return (
     <>
       <SheetHeader
@@ -52,7 +53,7 @@ export const ToolList = observer(function ToolList({subtitle}) {
         returnKeyType="go"
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={() => bestTool && tools.selectTool(bestTool.id)}
+        onSubmitEditing={() => firstResult && tools.selectTool(firstResult.id)}
         style={styles.search}
       />
       {sections.length === 0 ? (

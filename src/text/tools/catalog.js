@@ -296,7 +296,7 @@ export const TOOL_SECTIONS = [
         keepsDelimiter: defineSwitchField('Keep the delimiter'),
       },
       validate: validateDelimiter,
-      describeAction: count => `Add ${formatCount(count, 'Line Break')}`,
+      describeAction: count => `Add ${formatCount(count, 'Break')}`,
       describeChange: count => `Added ${formatCount(count, 'line break')}`,
       describeNoChange: () => 'No delimiter to break at',
     },

@@ -1,5 +1,13 @@
 import {escapeRegex} from '../find/pattern';
-import {createRow, MAX_ROW_EDIT_COUNT, PREVIEW_ROW_COUNT} from './preview';
+import {
+  createRow,
+  MAX_ROW_EDIT_COUNT,
+  PREVIEW_ROW_COUNT,
+  truncateText,
+} from './preview';
+
+/** Joined lines are shortened in the preview, so that several joints show. */
+const MAX_JOINED_LINE_LENGTH = 16;
 
 /** A kept delimiter that already ends its line needs no further line break. */
 function splitAtDelimiter(text, {delimiter, keepsDelimiter}) {
@@ -43,7 +51,9 @@ export function joinLines({lines}, {delimiter}) {
 }
 
 export function previewJoinedLines({lines}, {delimiter}) {
-  const firstLines = lines.slice(0, MAX_ROW_EDIT_COUNT + 1);
+  const firstLines = lines
+    .slice(0, MAX_ROW_EDIT_COUNT + 1)
+    .map(line => truncateText(line, MAX_JOINED_LINE_LENGTH));
   let offset = 0;
   const edits = firstLines.slice(0, -1).map(line => {
     offset += line.length;
