@@ -1,6 +1,9 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {WIDE_LAYOUT_MIN_WIDTH} from '../theme/metrics';
+import {
+  COMPACT_LAYOUT_MAX_WIDTH,
+  WIDE_LAYOUT_MIN_WIDTH,
+} from '../theme/metrics';
 
 export const StoresContext = createContext(null);
 export const ThemeContext = createContext(null);
@@ -17,6 +20,11 @@ export function useTheme() {
 
 export function useIsWide() {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** True on the smallest phones, and in Slide Over. */
+export function useIsCompact() {
+  return useWindowDimensions().width <= COMPACT_LAYOUT_MAX_WIDTH;
 }
 
 /** Returns a hook for the style sheet `createStyles(theme)`, built once per theme. */

@@ -35,58 +35,57 @@ export const EditorScreen = observer(function EditorScreen() {
   const sidePadding = {paddingLeft: insets.left, paddingRight: insets.right};
   const barStyle = isMinimal ? null : styles.bar;
   const hasInspector = isWide && panels.isOpen('inspector');
+  const hasSheet =
+    panels.isOpen('tools') || (!isWide && panels.isOpen('inspector'));
   return (
     <View style={styles.screen}>
-      {isMinimal ? (
-        <MinimalModeEdge />
-      ) : (
-        <View style={[styles.header, sidePadding, {paddingTop: insets.top}]}>
-          {hasBars && <Toolbar />}
-          {hasBars && tabBarPosition === 'top' && <TabBar />}
-        </View>
-      )}
-      <FileBanner />
-      <View style={styles.body}>
-        <View style={styles.main}>
-          {panels.isOpen('find') && (
-            <View
-              style={[
-                styles.bar,
-                sidePadding,
-                hasInspector && styles.besidePanel,
-              ]}>
-              <FindBar />
-            </View>
-          )}
-          <EditorPanes rightInset={hasInspector ? 0 : insets.right} />
-        </View>
-        {hasInspector && (
-          <View style={[styles.panel, {paddingRight: insets.right}]}>
-            <InspectorPanel />
+      <View style={styles.main} aria-hidden={hasSheet} collapsable={false}>
+        {isMinimal ? (
+          <MinimalModeEdge />
+        ) : (
+          <View style={[styles.header, sidePadding, {paddingTop: insets.top}]}>
+            {hasBars && <Toolbar />}
+            {hasBars && tabBarPosition === 'top' && <TabBar />}
           </View>
         )}
-      </View>
-      <View
-        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[
-          barStyle,
-          !isMinimal && styles.footer,
-          sidePadding,
-          {paddingBottom: Math.max(keyboard.height, insets.bottom)},
-        ]}>
-        {hasBars && tabBarPosition === 'bottom' && <TabBar />}
-        {keyboard.isVisible
-          ? editor.isFocused && <KeyRow />
-          : !isMinimal && <StatusLine />}
+        <FileBanner />
+        <View style={styles.body}>
+          <View style={styles.main}>
+            {panels.isOpen('find') && (
+              <View
+                style={[
+                  styles.header,
+                  sidePadding,
+                  hasInspector && styles.besidePanel,
+                ]}>
+                <FindBar />
+              </View>
+            )}
+            <EditorPanes rightInset={hasInspector ? 0 : insets.right} />
+          </View>
+          {hasInspector && (
+            <View style={[styles.panel, {paddingRight: insets.right}]}>
+              <InspectorPanel />
+            </View>
+          )}
+        </View>
+        <View
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            barStyle,
+            !isMinimal && styles.footer,
+            sidePadding,
+            {paddingBottom: Math.max(keyboard.height, insets.bottom)},
+          ]}>
+          {hasBars && tabBarPosition === 'bottom' && <TabBar />}
+          {keyboard.isVisible
+            ? editor.isFocused && <KeyRow />
+            : !isMinimal && <StatusLine />}
+        </View>
       </View>
       <ToolsSheet />
       {!isWide && <InspectorSheet />}
-      <ToastView
-        bottom={footerHeight}
-        isAtTop={
-          panels.isOpen('tools') || (!isWide && panels.isOpen('inspector'))
-        }
-      />
+      <ToastView bottom={footerHeight} isAtTop={hasSheet} />
     </View>
   );
 });

@@ -7,7 +7,11 @@ function createFont(title, name) {
   };
 }
 
-/** The bundled fonts, by setting value. Each face is a PostScript name. */
+/**
+ * The bundled fonts, by setting value. Each face is a PostScript name. React
+ * Native cannot turn contextual ligatures off, so the files of JetBrains Mono
+ * and Inter have an empty `calt` feature, and `->` stays two characters.
+ */
 export const FONTS = {
   'jetbrains-mono': createFont('JetBrains Mono', 'JetBrainsMono'),
   'ibm-plex-mono': createFont('IBM Plex Mono', 'IBMPlexMono'),
@@ -27,4 +31,8 @@ export const MAX_FONT_SIZE = 32;
 
 export function getLineHeight(fontSize) {
   return Math.round(fontSize * 1.55);
+}
+
+export function getLineNumberFontSize(fontSize) {
+  return Math.round(fontSize * 0.86);
 }

@@ -1,4 +1,5 @@
 export const WIDE_LAYOUT_MIN_WIDTH = 700;
+export const COMPACT_LAYOUT_MAX_WIDTH = 359;
 export const SCREEN_MARGIN = 16;
 export const TOUCH_TARGET_SIZE = 44;
 export const ANIMATION_DURATION_MS = 200;

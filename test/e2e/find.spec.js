@@ -5,7 +5,9 @@ function getField(app, name) {
 }
 
 function getBarText(app, text) {
-  return app.page.getByRole('search').getByText(text, {exact: true});
+  return app.page
+    .getByRole('group', {name: 'Find', exact: true})
+    .getByText(text, {exact: true});
 }
 
 function getResults(app) {

@@ -27,10 +27,8 @@ export function Label({
   );
 }
 
-/** Users' text shows each character, so the font's ligatures are off. */
 export const CODE_TEXT_STYLE = {
   fontFamily: CODE_FONT.regular,
-  fontVariant: ['no-contextual', 'no-common-ligatures'],
 };
 
 const styles = StyleSheet.create({

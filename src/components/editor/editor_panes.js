@@ -36,7 +36,7 @@ export const EditorPanes = observer(function EditorPanes({rightInset}) {
   const coverStyle = [styles.cover, {paddingLeft: leftInset}];
   return (
     <View style={styles.row}>
-      <View style={styles.pane} aria-hidden={isCovered}>
+      <View style={styles.pane} aria-hidden={isCovered} collapsable={false}>
         <TextPane
           leftInset={leftInset}
           rightInset={hasSidePane ? 0 : rightInset}

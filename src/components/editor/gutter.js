@@ -5,12 +5,11 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {isEmptySelection} from '../../text/edits';
 import {getGutterDigitCount} from '../../text/gutter';
 import {getSelectedLineRange} from '../../text/line_range';
-import {CODE_FONT} from '../../theme/fonts';
+import {CODE_FONT, getLineNumberFontSize} from '../../theme/fonts';
 import {createStylesHook, useStores} from '../context';
 import {getLayerOrigin, ScrollLayer} from './scroll_layer';
 import {useGutterGesture} from './use_gutter_gesture';
 
-const NUMBER_SCALE = 0.86;
 const LEFT_PADDING = 12;
 const RIGHT_PADDING = 8;
 
@@ -78,7 +77,7 @@ export const Gutter = observer(function Gutter({scrollY, leftInset}) {
   const styles = useStyles();
   const {settings, workspace} = useStores();
   const {gesture, handleLayout} = useGutterGesture(scrollY);
-  const fontSize = Math.round(settings.values.fontSize * NUMBER_SCALE);
+  const fontSize = getLineNumberFontSize(settings.values.fontSize);
   const digitCount = getGutterDigitCount(workspace.activeTab?.lineCount ?? 1);
   const digitsWidth = Math.ceil(digitCount * fontSize * CODE_FONT.advance);
   return (

@@ -1,6 +1,6 @@
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import {observer} from 'mobx-react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -11,14 +11,13 @@ import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {ANIMATION_DURATION_MS, TOUCH_TARGET_SIZE} from '../../theme/metrics';
-import {createStylesHook, useStores} from '../context';
+import {useStores} from '../context';
 import {Button} from '../controls/button';
 
 const STRIP_HEIGHT = 20;
 
 /** The strip above the text, where a swipe, a tap or the pointer shows the exit control. */
 export const MinimalModeEdge = observer(function MinimalModeEdge() {
-  const styles = useStyles();
   const {minimalMode} = useStores();
   const {top} = useSafeAreaInsets();
   const showExitControl = () => minimalMode.setExitControlVisible(true);
@@ -61,7 +60,7 @@ export const MinimalModeEdge = observer(function MinimalModeEdge() {
   );
 });
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   control: {alignSelf: 'center', position: 'absolute', zIndex: 1},
   button: {
     borderRadius: TOUCH_TARGET_SIZE / 2,
@@ -70,4 +69,4 @@ const useStyles = createStylesHook(() => ({
     paddingHorizontal: 16,
   },
   title: {fontSize: 14},
-}));
+});

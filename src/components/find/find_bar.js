@@ -5,8 +5,8 @@ import Replace from 'lucide-react-native/icons/replace';
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {Keyboard, useWindowDimensions, View} from 'react-native';
-import {createStylesHook, useIsWide, useStores} from '../context';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsWide, useStores} from '../context';
 import {Chip} from '../controls/chip';
 import {IconButton} from '../controls/icon_button';
 import {FindField, ReplacementField} from './find_fields';
@@ -19,7 +19,6 @@ const MIN_WIDTH_FOR_INLINE_OPTIONS = 600;
 const MIN_HEIGHT_FOR_REPLACEMENT = 600;
 
 export const FindBar = observer(function FindBar() {
-  const styles = useStyles();
   const {find, panels} = useStores();
   const isWide = useIsWide();
   const isLow = useWindowDimensions().height < MIN_HEIGHT_FOR_REPLACEMENT;
@@ -84,7 +83,9 @@ export const FindBar = observer(function FindBar() {
 
   return (
     <View
-      role="search"
+      role="group"
+      aria-label="Find"
+      collapsable={false}
       onAccessibilityEscape={() => panels.close('find')}
       onLayout={({nativeEvent}) =>
         setInline(nativeEvent.layout.width >= MIN_WIDTH_FOR_INLINE_OPTIONS)
@@ -140,11 +141,8 @@ export const FindBar = observer(function FindBar() {
   );
 });
 
-const useStyles = createStylesHook(({colors}) => ({
+const styles = StyleSheet.create({
   bar: {
-    backgroundColor: colors.toolbarBackground,
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
     gap: 4,
     paddingBottom: 8,
     paddingLeft: 12,
@@ -165,4 +163,4 @@ const useStyles = createStylesHook(({colors}) => ({
     minWidth: 220,
   },
   lowInlineControls: {minWidth: 264},
-}));
+});

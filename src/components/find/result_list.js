@@ -102,7 +102,7 @@ export const ResultList = observer(function ResultList({width}) {
       keyExtractor={getItemKey}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="always"
-      onScrollBeginDrag={Keyboard.dismiss}
+      keyboardDismissMode="on-drag"
       onLoad={() => setLoaded(true)}
       contentContainerStyle={styles.content}
     />

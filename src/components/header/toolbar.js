@@ -1,12 +1,11 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TOUCH_TARGET_SIZE} from '../../theme/metrics';
-import {useIsWide, useStores} from '../context';
+import {useIsCompact, useIsWide, useStores} from '../context';
 import {Label} from '../controls/label';
 import {CommandButton} from './command_button';
 import {FileMenu} from './file_menu';
 
-const MIN_WIDTH_FOR_OUTPUT_BUTTONS = 360;
 const OUTPUT_IDS = ['share', 'print'];
 const PANEL_IDS = [
   'find',
@@ -42,7 +41,7 @@ function renderButtons(ids, style) {
 
 export function Toolbar() {
   const isWide = useIsWide();
-  const isCompact = useWindowDimensions().width < MIN_WIDTH_FOR_OUTPUT_BUTTONS;
+  const isCompact = useIsCompact();
   if (isWide) {
     return (
       <View role="toolbar" style={[styles.toolbar, styles.wideToolbar]}>

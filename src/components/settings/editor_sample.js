@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {Text, View} from 'react-native';
-import {FONTS, getLineHeight} from '../../theme/fonts';
+import {FONTS, getLineHeight, getLineNumberFontSize} from '../../theme/fonts';
 import {RADIUS} from '../../theme/metrics';
 import {createStylesHook, useStores} from '../context';
 import {CODE_TEXT_STYLE} from '../controls/label';
@@ -14,7 +14,6 @@ const SAMPLE_LINES = [
 ];
 /** Fixed, so that the font size buttons stay under the finger. */
 const TEXT_HEIGHT = 76;
-const LINE_NUMBER_SCALE = 0.86;
 
 /** As many lines of Markdown as fit, drawn with the current settings. */
 export const EditorSample = observer(function EditorSample({style}) {
@@ -35,7 +34,7 @@ export const EditorSample = observer(function EditorSample({style}) {
               allowFontScaling={false}
               style={[
                 styles.lineNumber,
-                {fontSize: fontSize * LINE_NUMBER_SCALE, lineHeight},
+                {fontSize: getLineNumberFontSize(fontSize), lineHeight},
               ]}>
               {index + 1}
             </Text>

@@ -46,6 +46,7 @@ export function ModalScreen({name, title, leading, trailing, children}) {
         role="dialog"
         aria-label={title}
         aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={close}
         style={[styles.content, isWide && styles.card]}>
         <View style={styles.header}>

@@ -91,6 +91,7 @@ export const Sheet = observer(function Sheet({name, label, isTall, children}) {
         role="dialog"
         aria-label={label}
         aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={() => panels.close(name)}
         style={[
           {maxHeight, paddingBottom: Math.max(keyboard.height, insets.bottom)},

@@ -1,10 +1,9 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {formatCount, formatNumber} from '../../utils/numbers';
-import {useIsWide, useStores} from '../context';
+import {useIsCompact, useIsWide, useStores} from '../context';
 import {Label} from '../controls/label';
 
-const MIN_WIDTH_FOR_LONG_FORM = 360;
 const UNITS = {
   wordCount: 'word',
   lineCount: 'line',
@@ -20,8 +19,7 @@ function describeCount({total, selected}, name, separator) {
 export const CountsLabel = observer(function CountsLabel() {
   const {counts} = useStores();
   const names = useIsWide() ? Object.keys(UNITS) : ['wordCount'];
-  const separator =
-    useWindowDimensions().width < MIN_WIDTH_FOR_LONG_FORM ? '/' : ' of ';
+  const separator = useIsCompact() ? '/' : ' of ';
   return (
     <Label variant="caption" color="secondaryText" isInBar style={styles.label}>
       {counts.total

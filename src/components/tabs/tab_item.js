@@ -1,11 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {RADIUS} from '../../theme/metrics';
 import {createStylesHook, useStores} from '../context';
 import {IconButton} from '../controls/icon_button';
 import {Label} from '../controls/label';
 import {Touchable} from '../controls/touchable';
+
+/** iOS has no trait for `tab`, so VoiceOver would not announce one as actionable. */
+const TAB_ROLE = Platform.select({ios: 'button', default: 'tab'});
 
 /** These let VoiceOver reorder tabs without dragging. */
 const MOVE_ACTIONS = [
@@ -28,7 +31,7 @@ export const TabItem = observer(function TabItem({tab, qualifier, isActive}) {
   return (
     <View style={[styles.tab, isActive && styles.activeTab]}>
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isActive}
         aria-label={isDirty ? `${name}, unsaved changes` : name}
         accessibilityActions={MOVE_ACTIONS}
