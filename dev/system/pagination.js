@@ -1,7 +1,6 @@
 /** A4, in points. */
 export const PAGE = {pageWidth: 595, pageHeight: 842, margin: 54};
 export const LINE_HEIGHT_RATIO = 1.3;
-const HEADER_HEIGHT = 24;
 
 /** Wraps `line` after a space where it can, and within a word otherwise. */
 function wrapLine(line, columnCount, rows) {
@@ -18,10 +17,7 @@ function wrapLine(line, columnCount, rows) {
 /** Returns the text of each page, for glyphs `characterWidth` points wide. */
 export function paginateText(job, characterWidth) {
   const width = PAGE.pageWidth - 2 * PAGE.margin;
-  const height =
-    PAGE.pageHeight -
-    2 * PAGE.margin -
-    HEADER_HEIGHT * [job.hasHeader, job.hasFooter].filter(Boolean).length;
+  const height = PAGE.pageHeight - 2 * PAGE.margin;
   const columnCount = Math.floor(width / characterWidth);
   const rowCount = Math.floor(height / (job.fontSize * LINE_HEIGHT_RATIO));
 

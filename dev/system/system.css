@@ -152,6 +152,7 @@
   }
 
   .page {
+    position: relative;
     display: flex;
     flex-direction: column;
     margin: 0 auto 24px;
@@ -166,10 +167,15 @@
       font: inherit;
       font-variant-ligatures: none;
     }
+    /* The header and the footer lie in the margins, as on the device. */
     small {
-      font-size: 9px;
-      line-height: 24px;
+      position: absolute;
+      inset: auto 0 20px;
+      font: inherit;
       text-align: center;
+    }
+    small:first-child {
+      inset: 20px 0 auto;
     }
   }
 
