@@ -264,8 +264,13 @@ export class Editor {
     }
     if (!change?.edit) {
       this.completeRequest(request, change);
-    } else if (tab !== this.viewTab || isEmptyEdit(change.edit)) {
+    } else if (tab !== this.viewTab) {
       tab.applyChange(change);
+      this.completeRequest(request, change);
+    } else if (isEmptyEdit(change.edit)) {
+      // The view has nothing to do, so no geometry follows for the new document.
+      tab.applyChange({...change, selection: tab.selection});
+      this.viewport &&= {...this.viewport, document: tab.document};
       this.completeRequest(request, change);
     } else {
       this.sendEdit(request, change);

@@ -1,19 +1,27 @@
 const CHUNK_LENGTH = 8192;
 
 function createChunk(text) {
-  const lineStarts = [0];
-  let index = text.indexOf('\n');
-  while (index !== -1) {
-    lineStarts.push(index + 1);
-    index = text.indexOf('\n', index + 1);
+  // In an interpreter, `split` counts several times faster than a loop.
+  return {text, newlineCount: text.split('\n').length - 1, lineStarts: null};
+}
+
+/** Returns 0 and the offset after each newline of `chunk`, computed on first use. */
+export function getLineStarts(chunk) {
+  if (chunk.lineStarts === null) {
+    const lineStarts = [0];
+    let index = chunk.text.indexOf('\n');
+    while (index !== -1) {
+      lineStarts.push(index + 1);
+      index = chunk.text.indexOf('\n', index + 1);
+    }
+    chunk.lineStarts = lineStarts;
   }
-  return {text, lineStarts};
+  return chunk.lineStarts;
 }
 
 /**
  * Splits `text` after newlines into chunks of about CHUNK_LENGTH code units.
- * A chunk is `{text, lineStarts}`, where `lineStarts` holds 0 and the offset
- * after each newline. A line is never split, however long it is.
+ * A chunk has `text` and `newlineCount`. A line is never split, however long.
  */
 export function createChunks(text) {
   const chunks = [];

@@ -3,31 +3,57 @@ import {ENCODINGS} from './encoding';
 import {countCharacters, findStableBoundary} from './graphemes';
 import {LINE_ENDINGS} from './line_endings';
 
-const STEP_LENGTH = 8192;
+const STEP_LENGTH = 16384;
 const WORD = /\S+/g;
 const INSIDE_WORD = /^\S\S/;
 /** A boundary depends on the code point at each side, of up to 2 code units. */
 const BOUNDARY_MARGIN = 2;
 
+/** The counts of whole chunks, which undo and selections find again. */
+const chunkCounts = new WeakMap();
+
+function countText(text) {
+  return {
+    wordCount: text.match(WORD)?.length ?? 0,
+    characterCount: countCharacters(text),
+    utf8ByteCount: ENCODINGS.utf8.encode(text).length,
+  };
+}
+
+/** Counts from `from` towards `end`, within one chunk. Returns `{counts, to}`. */
+function countStep(document, from, end) {
+  const index = document.getChunkIndex(from);
+  const chunk = document.chunks[index];
+  const chunkEnd = document.chunkOffsets[index] + chunk.text.length;
+  const limit = Math.min(chunkEnd, end);
+  const to =
+    limit - from > STEP_LENGTH
+      ? Math.min(findStableBoundary(document, from + STEP_LENGTH, 1), limit)
+      : limit;
+  if (to - from < chunk.text.length) {
+    return {counts: countText(document.slice(from, to)), to};
+  }
+  if (!chunkCounts.has(chunk)) {
+    chunkCounts.set(chunk, countText(chunk.text));
+  }
+  return {counts: chunkCounts.get(chunk), to};
+}
+
 /** Counts `start` to `end` as a text of its own, and yields between steps. */
 export function* countRange(document, start, end) {
-  const counts = {wordCount: 0, characterCount: 0, utf8ByteCount: 0};
+  const total = {wordCount: 0, characterCount: 0, utf8ByteCount: 0};
   let from = start;
   while (from < end) {
-    const to =
-      end - from > STEP_LENGTH
-        ? Math.min(findStableBoundary(document, from + STEP_LENGTH, 1), end)
-        : end;
-    const text = document.slice(from, to);
+    const {counts, to} = countStep(document, from, end);
     const continuesWord =
       from > start && INSIDE_WORD.test(document.slice(from - 1, from + 1));
-    counts.wordCount += (text.match(WORD)?.length ?? 0) - Number(continuesWord);
-    counts.characterCount += countCharacters(text);
-    counts.utf8ByteCount += ENCODINGS.utf8.encode(text).length;
+    total.wordCount += counts.wordCount - Number(continuesWord);
+    total.characterCount += counts.characterCount;
+    total.utf8ByteCount += counts.utf8ByteCount;
     from = to;
     yield;
   }
-  return counts;
+  return total;
 }
 
 /**

@@ -1,5 +1,5 @@
 import {findFloorIndex} from '../utils/binary_search';
-import {createChunks, EMPTY_CHUNK} from './chunks';
+import {createChunks, EMPTY_CHUNK, getLineStarts} from './chunks';
 import {spliceEndingCodes} from './line_endings';
 
 /**
@@ -43,7 +43,7 @@ export class TextDocument {
       chunkOffsets[index] = offset;
       chunkLineIndexes[index] = lineIndex;
       offset += chunk.text.length;
-      lineIndex += chunk.lineStarts.length - 1;
+      lineIndex += chunk.newlineCount;
     }
     chunkOffsets.length = chunkCount;
     chunkLineIndexes.length = chunkCount;
@@ -84,7 +84,7 @@ export class TextDocument {
     const localOffset = offset - this.chunkOffsets[index];
     return (
       this.chunkLineIndexes[index] +
-      findFloorIndex(this.chunks[index].lineStarts, localOffset)
+      findFloorIndex(getLineStarts(this.chunks[index]), localOffset)
     );
   }
 
@@ -95,7 +95,9 @@ export class TextDocument {
     }
     const index = findFloorIndex(this.chunkLineIndexes, lineIndex);
     const localIndex = lineIndex - this.chunkLineIndexes[index];
-    return this.chunkOffsets[index] + this.chunks[index].lineStarts[localIndex];
+    return (
+      this.chunkOffsets[index] + getLineStarts(this.chunks[index])[localIndex]
+    );
   }
 
   /** Returns the offset of the line's newline, or the document's length. */
