@@ -50,18 +50,29 @@ export class Session {
   arrangeTabs(tabs, {tabIds, activeTabId}) {
     const getRank = ({id}) =>
       tabIds.includes(id) ? tabIds.indexOf(id) : tabIds.length;
-    const activeTab = tabs.find(({id}) => id === activeTabId);
-    this.workspace.activateTab(activeTab);
     this.workspace.setTabs(tabs.sort((a, b) => getRank(a) - getRank(b)));
+    this.workspace.activateTab(tabs.find(({id}) => id === activeTabId));
   }
 
   start() {
     const write = () => this.write();
     setInterval(write, DRAFT_INTERVAL_MS);
-    this.lifecycle.onChange(state => state !== 'active' && write());
+    this.lifecycle.onChange(state => this.handleLifecycleChange(state));
     this.editor.mismatches.subscribe(write);
     this.saver.saves.subscribe(write);
     reaction(() => this.getLayout(), write, {equals: compareStructural});
+  }
+
+  async handleLifecycleChange(state) {
+    if (state !== 'active') {
+      this.write();
+    }
+    // The first write does not wait for the view, which can hold a last keystroke.
+    const {viewTab} = this.editor;
+    if (state === 'background' && viewTab) {
+      await this.editor.flush(viewTab);
+      this.write();
+    }
   }
 
   getLayout() {
@@ -92,7 +103,9 @@ export class Session {
       await this.tabStorage.writeTab(tab);
       this.failedTabs.delete(tab);
     } catch {
-      if (tab.isDirty && !this.failedTabs.has(tab)) {
+      if (!tab.isDirty) {
+        this.failedTabs.delete(tab);
+      } else if (!this.failedTabs.has(tab)) {
         this.failedTabs.add(tab);
         this.saver.showSaveFailure(tab);
       }

@@ -3,7 +3,7 @@ import {clamp} from '../utils/numbers';
 import {EMPTY_CONTENT, Tab} from './models/Tab';
 
 /** True if two `FileInfo` values name one file. */
-export function isSameFile(first, second) {
+function isSameFile(first, second) {
   return (
     (first.path !== null && first.path === second.path) ||
     (first.cloudPath !== null && first.cloudPath === second.cloudPath)
@@ -43,8 +43,11 @@ export class Workspace {
     }
   }
 
+  /** Ignores a closed tab, as does `moveTab`. */
   activateTab(tab) {
-    this.activeTab = tab;
+    if (this.hasTab(tab)) {
+      this.activeTab = tab;
+    }
   }
 
   /** Activates the tab `distance` positions away, wrapping around. */
@@ -80,6 +83,9 @@ export class Workspace {
   }
 
   moveTab(tab, index) {
+    if (!this.hasTab(tab)) {
+      return;
+    }
     const tabs = this.tabs.filter(other => other !== tab);
     tabs.splice(clamp(index, 0, tabs.length), 0, tab);
     this.setTabs(tabs);

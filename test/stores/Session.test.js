@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   advanceTime,
+  deliverStepwise,
   launchApp,
   launchWithFile,
   openFile,
@@ -32,6 +33,16 @@ test('writes drafts on going to the background', async () => {
   await typeText(app, 'a');
   app.platform.lifecycle.emit('background');
   await advanceTime();
+  expect((await relaunchApp(app)).view.text).toBe('a');
+});
+
+test('writes a keystroke that is in flight on going to the background', async () => {
+  const app = await launchWithFile('');
+  app.view.isDelayed = true;
+  app.view.type('a');
+  app.platform.lifecycle.emit('background');
+  await advanceTime();
+  await deliverStepwise(app.view);
   expect((await relaunchApp(app)).view.text).toBe('a');
 });
 
@@ -106,6 +117,21 @@ test("restores a deleted file's text", async () => {
   expect((await relaunchApp(app)).view.text).toBe('a');
 });
 
+test.each([
+  ['missing', files => files.contents.clear()],
+  ['inaccessible', files => files.stalePaths.add('a.txt')],
+  ['binary', files => files.putFile('a.txt', [0x00])],
+])(
+  'keeps a draft through two launches when its file is %s',
+  async (_, prepare) => {
+    const app = await launchWithDraft('b', 'a');
+    prepare(app.platform.files);
+    const next = await relaunchApp(app);
+    await advanceTime(2000);
+    expect((await relaunchApp(next)).view.text).toBe('ab');
+  },
+);
+
 test('writes nothing while nothing changes', async () => {
   const {platform} = await launchWithDraft('', 'a');
   platform.database.writtenKeys = [];
@@ -144,6 +170,33 @@ test('shows the save toast when a draft write fails', async () => {
   await typeText(app, 'a');
   await advanceTime(2000);
   expect(app.toast.current.message).toBe("Couldn't save – choose a location");
+});
+
+test('shows the save toast again for new text after a save', async () => {
+  const app = await launchWithFile('');
+  app.platform.database.remainingWriteCount = 0;
+  await typeText(app, 'a');
+  await advanceTime(2000);
+  await app.saver.saveTab(app.tab);
+  await advanceTime(2000);
+  await typeText(app, 'b');
+  await advanceTime(2000);
+  expect(app.toast.current?.message).toBe("Couldn't save – choose a location");
+});
+
+test("restores a draft after a rejected write of its tab's record took effect", async () => {
+  const app = await launchWithDraft('', 'a');
+  const {database} = app.platform;
+  const setValue = database.set.bind(database);
+  database.set = async (key, value) => {
+    await setValue(key, value);
+    if (key.startsWith('tab:')) {
+      throw new Error(`write to ${key} failed`);
+    }
+  };
+  await typeText(app, 'b');
+  await advanceTime(2000);
+  expect((await relaunchApp(app)).view.text).toBe('ab');
 });
 
 test('retries a failed draft write', async () => {

@@ -14,6 +14,26 @@ test('keeps a chosen value', async () => {
   expect((await relaunchApp(app)).settings.values.tabWidth).toBe(2);
 });
 
+test('retries a failed write', async () => {
+  const app = await launchApp();
+  app.platform.database.remainingWriteCount = 0;
+  app.settings.setValue('tabWidth', 2);
+  await advanceTime();
+  app.platform.database.remainingWriteCount = Infinity;
+  await advanceTime(2000);
+  expect((await relaunchApp(app)).settings.values.tabWidth).toBe(2);
+});
+
+test('does not retry a failed write over a later one', async () => {
+  const app = await launchApp();
+  app.platform.database.remainingWriteCount = 0;
+  app.settings.setValue('tabWidth', 2);
+  app.platform.database.remainingWriteCount = Infinity;
+  app.settings.setValue('tabWidth', 8);
+  await advanceTime(2000);
+  expect((await relaunchApp(app)).settings.values.tabWidth).toBe(8);
+});
+
 test('falls back to the default for an invalid value alone', async () => {
   const {settings} = await launchWithRecord({
     version: 1,

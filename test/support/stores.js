@@ -59,3 +59,12 @@ export async function selectText({view}, start, end) {
   view.select(start, end);
   await advanceTime();
 }
+
+/** Empties the queues of a delayed `view`, and lets promises run after each message. */
+export async function deliverStepwise(view) {
+  while (view.commands.length + view.events.length > 0) {
+    view.deliverCommand();
+    view.deliverEvent();
+    await advanceTime();
+  }
+}

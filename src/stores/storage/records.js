@@ -1,4 +1,5 @@
 const FORMAT_VERSION = 1;
+const RETRY_DELAY_MS = 2000;
 
 /**
  * Resolves to the fields stored under `key`, or to null if there are none.
@@ -25,6 +26,8 @@ export function writeRecord(database, key, fields) {
  * record is never overwritten: a fallback key takes its role.
  */
 export class SingleRecord {
+  latestFields = null;
+
   constructor(database, key) {
     this.database = database;
     this.key = key;
@@ -44,11 +47,21 @@ export class SingleRecord {
     }
   }
 
-  /** Resolves to whether the write succeeded. It never rejects. */
-  write(fields) {
-    return writeRecord(this.database, this.key, fields).then(
-      () => true,
-      () => false,
-    );
+  /**
+   * Resolves to whether the write succeeded, and never rejects. A failed write
+   * is retried until it succeeds or a later one replaces it.
+   */
+  async write(fields) {
+    this.latestFields = fields;
+    try {
+      await writeRecord(this.database, this.key, fields);
+      return true;
+    } catch {
+      setTimeout(
+        () => this.latestFields === fields && this.write(fields),
+        RETRY_DELAY_MS,
+      );
+      return false;
+    }
   }
 }

@@ -105,18 +105,30 @@ export class TabStorage {
       endingCodes: document.endingCodes,
     };
     const newPages = pages.filter(page => !storedPages.includes(page));
-    try {
-      for (const page of newPages) {
-        await writePage(this.database, page);
-      }
-      await writeRecord(this.database, KEY_PREFIX + tab.id, {...fields, draft});
-    } catch (error) {
-      await this.removeKeys(newPages.map(page => page.key));
-      throw error;
-    }
+    await this.writePages(newPages);
+    // A rejected write can still take effect, so the pages of both drafts stay
+    // until one succeeds.
+    this.entries.set(tab.id, {
+      json: null,
+      document: null,
+      pages: [...storedPages, ...newPages],
+    });
+    await writeRecord(this.database, KEY_PREFIX + tab.id, {...fields, draft});
     this.entries.set(tab.id, {json, document, pages});
     const oldPages = storedPages.filter(page => !pages.includes(page));
     await this.removeKeys(oldPages.map(page => page.key));
+  }
+
+  /** Writes all of `pages`, or removes them and rejects. */
+  async writePages(pages) {
+    try {
+      for (const page of pages) {
+        await writePage(this.database, page);
+      }
+    } catch (error) {
+      await this.removeKeys(pages.map(page => page.key));
+      throw error;
+    }
   }
 
   /** Removes the records of all known tabs but `openTabs`. */
