@@ -1,6 +1,9 @@
 import {action, makeObservable, observableRef} from 'mobx';
+import {waitAtMost} from '../utils/timeout';
 
 const MAX_CLOSED_TAB_COUNT = 20;
+/** A write can wait for iCloud indefinitely, and the tab must stay closable. */
+const SAVE_TIMEOUT_MS = 1000;
 
 /** Closes tabs without losing text, and reopens the closed ones. */
 export class Closer {
@@ -39,8 +42,13 @@ export class Closer {
   }
 
   async confirmClose(tab) {
+    const {pendingWrites} = this.saver;
+    if (pendingWrites.has(tab)) {
+      await waitAtMost(pendingWrites.get(tab), SAVE_TIMEOUT_MS);
+    }
     await this.editor.flush(tab);
-    if (!tab.isDirty) {
+    // A pending write replaces the version that a clean tab equals.
+    if (!tab.isDirty && !pendingWrites.has(tab)) {
       return true;
     }
     const choice = await this.dialogs.choose({
@@ -53,7 +61,8 @@ export class Closer {
       ],
     });
     if (choice === 'save') {
-      return (await this.saver.saveTab(tab)) && !tab.isDirty;
+      await this.saver.saveTab(tab);
+      return !tab.isDirty;
     }
     return choice === 'discard';
   }

@@ -131,10 +131,16 @@ export class Editor {
 
   /**
    * Like `requestEdit`, but runs before all other requests and waits for a
-   * composition to end. `onApplied` runs before any later event.
+   * composition to end. `onEnd` runs before any later event, also on a failure.
    */
-  requestFollowUp(tab, computeChange, onApplied) {
-    const request = {tab, computeChange, resolve: onApplied, isFollowUp: true};
+  requestFollowUp(tab, computeChange, onEnd) {
+    const request = {
+      tab,
+      computeChange,
+      resolve: onEnd,
+      reject: onEnd,
+      isFollowUp: true,
+    };
     this.queue.unshift(request);
     this.processQueue();
   }
@@ -144,9 +150,12 @@ export class Editor {
     return this.enqueue({tab, selection, alignment});
   }
 
-  /** Resolves once `tab` holds every keystroke typed so far. */
-  flush(tab) {
-    return this.enqueue({tab});
+  /** Resolves once `tab` holds every keystroke typed so far, and the edits that follow them. */
+  async flush(tab) {
+    const isEdit = request => request.tab === tab && request.computeChange;
+    do {
+      await this.enqueue({tab});
+    } while (this.queue.some(isEdit));
   }
 
   insertText(text) {

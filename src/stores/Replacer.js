@@ -99,8 +99,12 @@ export class Replacer {
     }
     const counts = [];
     for (const tab of tabs.filter((_, index) => expectedCounts[index] > 0)) {
-      counts.push((await this.replaceMatches(tab, pattern, replacement)) ?? 0);
-      await yieldToEventLoop();
+      if (this.workspace.hasTab(tab)) {
+        counts.push(
+          (await this.replaceMatches(tab, pattern, replacement)) ?? 0,
+        );
+        await yieldToEventLoop();
+      }
     }
     this.toast.show({message: `Replaced ${describeCounts(counts)}`});
   }

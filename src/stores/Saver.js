@@ -18,6 +18,8 @@ function sanitizeFileName(name) {
 export class Saver {
   /** Emits the tab after each successful save. */
   saves = new Emitter();
+  /** Maps a tab to the promise of its latest write, until that ends. */
+  pendingWrites = new Map();
 
   constructor({platform, workspace, editor, loader, recents, toast}) {
     this.files = platform.files;
@@ -57,16 +59,23 @@ export class Saver {
     );
     if (isSaved) {
       tab.update({language: getLanguageForFileName(tab.displayName)});
-      this.releaseOtherTab(tab);
       this.recents.addFile(tab.file);
+      await this.releaseOtherTab(tab);
     }
     return isSaved;
   }
 
   showSaveFailure(tab) {
+    const {workspace} = this;
+    if (!workspace.hasTab(tab)) {
+      return;
+    }
     this.toast.show({
       message: "Couldn't save – choose a location",
-      detail: tab === this.workspace.activeTab ? null : tab.displayName,
+      // The toast outlasts a tab switch.
+      get detail() {
+        return tab === workspace.activeTab ? null : tab.displayName;
+      },
       action: {title: 'Save As', onPress: () => this.saveTabAs(tab)},
       isPersistent: true,
       subject: tab,
@@ -74,20 +83,29 @@ export class Saver {
   }
 
   /** `write(bytes)` resolves to `{file, hash}`, or to null when cancelled. */
-  writeTab(tab, write) {
-    return tab.fileQueue.run(async () => {
-      try {
-        const encoded = await this.encodeTab(tab);
-        const result = encoded && (await write(encoded.bytes));
-        if (result) {
-          this.finishSave(tab, encoded, result);
-        }
-        return Boolean(result);
-      } catch (error) {
-        await this.handleWriteError(tab, error);
-        return false;
+  async writeTab(tab, write) {
+    const promise = tab.fileQueue.run(() => this.encodeAndWrite(tab, write));
+    this.pendingWrites.set(tab, promise);
+    const isSaved = await promise;
+    if (this.pendingWrites.get(tab) === promise) {
+      this.pendingWrites.delete(tab);
+    }
+    return isSaved;
+  }
+
+  /** Must run in the tab's `fileQueue`. It never rejects. */
+  async encodeAndWrite(tab, write) {
+    try {
+      const encoded = await this.encodeTab(tab);
+      const result = encoded && (await write(encoded.bytes));
+      if (result) {
+        this.finishSave(tab, encoded, result);
       }
-    });
+      return Boolean(result);
+    } catch (error) {
+      await this.handleWriteError(tab, error);
+      return false;
+    }
   }
 
   /** Resolves to `{content, bytes}`, or to null if the user keeps an encoding that fails. */
@@ -131,36 +149,45 @@ export class Saver {
   }
 
   async handleWriteError(tab, error) {
-    if (error.code === 'conflict') {
-      await this.loader.reconcileTab(tab);
+    if (error.code !== 'conflict') {
+      this.showSaveFailure(tab);
+      return;
     }
-    if (tab.conflict && error.code === 'conflict') {
+    await this.loader.reconcileTab(tab);
+    if (tab.conflict && this.workspace.hasTab(tab)) {
       this.workspace.activateTab(tab);
       this.toast.show({
         message: 'Not saved – choose which version to keep',
         subject: tab,
       });
-    } else if (tab.isDirty || error.code !== 'conflict') {
+    } else if (tab.isDirty) {
       this.showSaveFailure(tab);
     }
   }
 
-  /** Save As replaced the file of another tab, whose unsaved text must survive. */
+  /** Save As can replace the file of another tab, which then gives it up. */
   releaseOtherTab(tab) {
     const other = this.workspace.tabs.find(
       candidate => candidate !== tab && candidate.file?.path === tab.file.path,
     );
-    if (other?.isDirty) {
-      other.update({
-        untitledName: `${other.displayName} (unsaved)`,
+    // A read in progress would give the tab its file back.
+    return other?.fileQueue.run(() => this.releaseFile(other));
+  }
+
+  /** Unsaved text survives in an untitled tab. */
+  releaseFile(tab) {
+    if (tab.isDirty) {
+      tab.update({
+        untitledName: `${tab.displayName} (unsaved)`,
         file: null,
         savedContent: null,
         savedHash: null,
         conflict: null,
         fileError: null,
       });
-    } else if (other) {
-      this.workspace.removeTab(other);
+    } else {
+      this.workspace.removeTab(tab);
+      this.toast.dismissSubject(tab);
     }
   }
 }

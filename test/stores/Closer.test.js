@@ -39,6 +39,52 @@ test('keeps the tab when its save fails', async () => {
   expect(tabCount).toBe(1);
 });
 
+test('closes on Save when the file already holds the same text', async () => {
+  const {tabCount} = await closeDirtyTab('save', app => {
+    app.platform.files.putFile('a.txt', 'a');
+  });
+  expect(tabCount).toBe(0);
+});
+
+describe('during a save', () => {
+  async function launchWithPendingSave() {
+    const app = await launchWithFile('');
+    await typeText(app, 'a');
+    const releaseAccess = app.platform.files.holdAccess();
+    app.saver.saveTab(app.tab);
+    await advanceTime();
+    return {...app, releaseAccess};
+  }
+
+  test('closes without asking once the save ends', async () => {
+    const {closer, platform, releaseAccess, tab, workspace} =
+      await launchWithPendingSave();
+    closer.closeTab(tab);
+    await advanceTime();
+    releaseAccess();
+    await advanceTime();
+    expect([workspace.tabs.length, platform.dialogs.requests]).toEqual([0, []]);
+  });
+
+  test('asks if the save does not end', async () => {
+    const {closer, platform, tab} = await launchWithPendingSave();
+    closer.closeTab(tab);
+    await advanceTime(2000);
+    expect(platform.dialogs.requests).toHaveLength(1);
+  });
+
+  test('keeps text that was undone to the version being replaced', async () => {
+    const {closer, releaseAccess, tab, typing, workspace} =
+      await launchWithPendingSave();
+    await typing.undo();
+    closer.closeTab(tab);
+    await advanceTime(2000);
+    releaseAccess();
+    await advanceTime();
+    expect([workspace.tabs.length, tab.isDirty]).toEqual([1, true]);
+  });
+});
+
 test('keeps a tab that takes a keystroke while it closes', async () => {
   const app = await launchWithFile('b', 'b.txt');
   const tab = await openFile(app, 'a.txt', '');

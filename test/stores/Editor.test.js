@@ -126,6 +126,18 @@ test('goes on after a change that throws', async () => {
   expect(view.text).toBe('#');
 });
 
+test('goes on after a follow-up that throws', async () => {
+  const {editor, tab, view} = await launchWithFile('');
+  const handleEnd = jest.fn();
+  editor.requestFollowUp(
+    tab,
+    () => ({edit: {start: 5, end: 9, text: ''}}),
+    handleEnd,
+  );
+  await editor.requestEdit(tab, insertAtStart('#'));
+  expect([view.text, handleEnd.mock.calls.length]).toEqual(['#', 1]);
+});
+
 test('keeps the model when the view loads another length', async () => {
   const app = await launchWithFile('');
   app.view.createDocument = text => TextDocument.fromText(text.slice(1));

@@ -1,5 +1,6 @@
 import {
   advanceTime,
+  deliverStepwise,
   launchApp,
   launchWithFile,
   openFile,
@@ -66,9 +67,18 @@ test('includes a keystroke that is still in flight', async () => {
   view.type('a');
   saver.saveTab(tab);
   await advanceTime();
-  view.deliverAll();
-  await advanceTime();
+  await deliverStepwise(view);
   expect(platform.files.getText('a.txt')).toBe('a');
+});
+
+test('normalizes the line endings of a paste that is still in flight', async () => {
+  const {platform, saver, tab, view} = await launchWithFile('\r\n');
+  view.isDelayed = true;
+  view.paste('a\r\nb');
+  saver.saveTab(tab);
+  await advanceTime();
+  await deliverStepwise(view);
+  expect(platform.files.getText('a.txt')).toBe('a\r\nb\r\n');
 });
 
 test('stays dirty after typing during a save', async () => {
@@ -99,6 +109,31 @@ test('keeps the file and the dirty state, and offers Save As, when the write fai
     message: "Couldn't save – choose a location",
     action: {title: 'Save As'},
   });
+});
+
+test("names the failed save's tab once another is active", async () => {
+  const app = await launchWithFile('a');
+  app.platform.files.failsWrites = true;
+  await app.saver.saveTab(app.tab);
+  await openFile(app, 'b.txt', '');
+  expect(app.toast.current.detail).toBe('a.txt');
+});
+
+test.each([
+  ['a failed write', files => (files.failsWrites = true)],
+  ['a conflict', files => files.putFile('a.txt', 'theirs')],
+])('shows no toast for %s after its tab was discarded', async (_, prepare) => {
+  const app = await launchWithFile('');
+  await typeText(app, 'a');
+  prepare(app.platform.files);
+  const releaseAccess = app.platform.files.holdAccess();
+  app.saver.saveTab(app.tab);
+  app.platform.dialogs.answers = ['discard'];
+  app.closer.closeTab(app.tab);
+  await advanceTime(2000);
+  releaseAccess();
+  await advanceTime();
+  expect(app.toast.current?.message).toBeUndefined();
 });
 
 test('writes nothing to a Latin-1 file until the user accepts UTF-8', async () => {
@@ -161,5 +196,32 @@ describe('Save As', () => {
     expect([app.tab.file, app.tab.isDirty, app.tab.document.getText()]).toEqual(
       [null, true, 'mine'],
     );
+  });
+
+  test('detaches the tab whose file it replaces during a read', async () => {
+    const app = await launchWithFile('', 'On My Device/a.txt');
+    await typeText(app, 'mine');
+    const other = await openFile(app, 'b.txt', 'b');
+    const releaseAccess = app.platform.files.holdAccess();
+    app.loader.refreshTab(app.tab);
+    app.platform.dialogs.answers = ['a.txt'];
+    app.saver.saveTabAs(other);
+    await advanceTime();
+    releaseAccess();
+    await advanceTime();
+    expect(app.tab.file).toBeNull();
+  });
+
+  test('ends a conflict, and leaves the other version on disk', async () => {
+    const app = await launchWithFile('');
+    await typeText(app, 'mine');
+    app.platform.files.putFile('a.txt', 'theirs');
+    await app.loader.refreshTab(app.tab);
+    app.platform.dialogs.answers = ['b.txt'];
+    await app.saver.saveTabAs(app.tab);
+    expect([app.tab.conflict, app.platform.files.getText('a.txt')]).toEqual([
+      null,
+      'theirs',
+    ]);
   });
 });

@@ -152,6 +152,16 @@ describe('replace all in all tabs', () => {
     expect(getTexts(app)).toEqual(['x x', 'x']);
   });
 
+  test('does not count a tab that closed during the confirmation', async () => {
+    const app = await launchWithFiles('a', 'a');
+    app.platform.dialogs.choose = async () => {
+      await app.closer.closeTab(app.workspace.tabs[0]);
+      return 'replace';
+    };
+    await replaceAll(app, 'replace');
+    expect(app.toast.current.message).toBe('Replaced 1 match in 1 tab');
+  });
+
   test('is undone in one step for each tab', async () => {
     const app = await launchWithFiles('a', 'a a');
     await replaceAll(app, 'replace');
