@@ -1,9 +1,30 @@
 import {reaction, runInAction} from 'mobx';
+import {TextDocument} from '../text/document';
 import {clampSelection, getEditToText} from '../text/edits';
 import {decodeFile} from '../text/encoding';
 import {MAX_FILE_MEGABYTE_COUNT} from './file_messages';
 
 const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTE_COUNT * 1024 * 1024;
+
+/**
+ * Returns the change that gives `document` the content of `target`. Its result
+ * shares the unchanged chunks, or every reload would leave a whole copy of the
+ * file in the undo history.
+ */
+function getReloadChange(document, target) {
+  const edit = getEditToText(document, target.getText());
+  const {chunks} = document.replace(edit);
+  return {
+    edit,
+    document: TextDocument.fromChunks(chunks, target.endingCodes),
+    keepsScrollPosition: true,
+  };
+}
+
+/** Returns null for a tab without text, or without a bookmark that works. */
+function getWatchedPath({isLoaded, file, fileError}) {
+  return isLoaded && file && fileError?.code !== 'no-access' ? file.path : null;
+}
 
 /**
  * Reads tabs' files, and reconciles each tab with changes on disk.
@@ -22,8 +43,7 @@ export class Loader {
       tab => tab && this.refreshTab(tab),
     );
     reaction(
-      () =>
-        workspace.tabs.map(tab => (tab.isLoaded ? tab.file?.path : undefined)),
+      () => workspace.tabs.map(getWatchedPath),
       () => this.updateWatchers(),
     );
     // File presenters miss uncoordinated writes and the time in the background.
@@ -51,7 +71,9 @@ export class Loader {
 
   /** Resolves a conflict so that the next save replaces the version on disk. */
   keepLocalText(tab) {
-    tab.markSaved(tab.conflict);
+    if (tab.conflict) {
+      tab.markSaved(tab.conflict);
+    }
   }
 
   /** Resolves a conflict with the version on disk. Undo restores the local text. */
@@ -117,18 +139,13 @@ export class Loader {
   async adoptVersion(tab, version, canReplace) {
     const {document, format} = version.content;
     const change = await this.editor.requestEdit(tab, state =>
-      canReplace()
-        ? {
-            edit: getEditToText(state.document, document.getText()),
-            document,
-            keepsScrollPosition: true,
-          }
-        : null,
+      canReplace() ? getReloadChange(state.document, document) : null,
     );
     runInAction(() => {
       if (change) {
+        const content = {document: change.document, format};
         tab.update({format});
-        tab.markSaved(version);
+        tab.markSaved({...version, content});
       } else {
         tab.update({conflict: version, fileError: null});
       }
@@ -136,7 +153,7 @@ export class Loader {
   }
 
   updateWatchers() {
-    const tabs = this.workspace.tabs.filter(tab => tab.isLoaded && tab.file);
+    const tabs = this.workspace.tabs.filter(getWatchedPath);
     this.watchers.forEach(({path, stopWatching}, tab) => {
       if (!tabs.includes(tab) || tab.file.path !== path) {
         stopWatching();

@@ -122,8 +122,11 @@ export class MemoryFiles {
     return this.getFileInfo(root + cloudPath.slice(prefix.length));
   }
 
-  /** `changes.emit(path)` notifies the watchers of `path`. */
+  /** `changes.emit(path)` notifies the watchers of `path`. A stale bookmark watches nothing. */
   watchFile(path, listener) {
+    if (this.stalePaths.has(path)) {
+      return () => {};
+    }
     return this.changes.subscribe(changed => changed === path && listener());
   }
 

@@ -1,4 +1,9 @@
-import {advanceTime, launchWithFile, typeText} from '../support/stores';
+import {
+  advanceTime,
+  launchWithFile,
+  relaunchApp,
+  typeText,
+} from '../support/stores';
 
 async function changeOnDisk({platform: {files}}, content) {
   files.putFile('a.txt', content);
@@ -39,6 +44,21 @@ test('takes over line endings that changed alone', async () => {
   expect([app.tab.format.lineEnding, app.tab.isDirty]).toEqual(['crlf', false]);
 });
 
+test('takes over mixed line endings', async () => {
+  const app = await launchWithFile('a\nb\nc\n');
+  await changeOnDisk(app, 'a\r\nb\nd\r\n');
+  await app.saver.saveTab(app.tab);
+  expect(app.platform.files.getText('a.txt')).toBe('a\r\nb\nd\r\n');
+});
+
+test("shares a reloaded file's unchanged text with the undo history", async () => {
+  const text = 'a line of a log\n'.repeat(5000);
+  const app = await launchWithFile(text);
+  const [firstChunk] = app.tab.document.chunks;
+  await changeOnDisk(app, `${text}another line\n`);
+  expect(app.tab.document.chunks.includes(firstChunk)).toBe(true);
+});
+
 test('raises a conflict for a dirty tab, and keeps its text', async () => {
   const {tab, view} = await launchWithConflict();
   expect(tab.conflict).not.toBeNull();
@@ -61,6 +81,13 @@ test('lets a save replace the other version after Keep mine', async () => {
   loader.keepLocalText(tab);
   await saver.saveTab(tab);
   expect(platform.files.getText('a.txt')).toBe('mine');
+});
+
+test('ignores a second Keep mine', async () => {
+  const {loader, tab} = await launchWithConflict();
+  loader.keepLocalText(tab);
+  loader.keepLocalText(tab);
+  expect(tab.savedContent.document.getText()).toBe('theirs');
 });
 
 test('shows the other version after Reload', async () => {
@@ -113,4 +140,16 @@ test('stops watching the file of a closed tab', async () => {
   const {closer, platform, tab} = await launchWithFile('a');
   await closer.closeTab(tab);
   expect(platform.files.changes.listeners.size).toBe(0);
+});
+
+test('watches a file again once the picker restores access', async () => {
+  const previousApp = await launchWithFile('');
+  await typeText(previousApp, 'mine');
+  await advanceTime(2000);
+  previousApp.platform.files.stalePaths.add('a.txt');
+  const app = await relaunchApp(previousApp);
+  app.platform.files.pickedPaths = ['a.txt'];
+  await app.opener.pickFiles();
+  await changeOnDisk(app, 'theirs');
+  expect(app.workspace.activeTab.conflict).not.toBeNull();
 });
