@@ -3,8 +3,8 @@ import {
   launchWithQuery,
   SEARCH_DELAY_MS,
   setQuery,
-} from '../support/find';
-import {advanceTime, relaunchApp, typeText} from '../support/stores';
+} from '../../support/find';
+import {advanceTime, relaunchApp, typeText} from '../../support/stores';
 
 /** Enters the regex `a+`, and calls `onRun` before each run of it. */
 async function searchWithHook(app, onRun) {

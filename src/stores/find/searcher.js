@@ -5,8 +5,8 @@ import {
   observableRef,
   reaction,
 } from 'mobx';
-import {DocumentSearch, MAX_MATCH_COUNT} from '../text/find/search';
-import {TabMatches} from './models/TabMatches';
+import {DocumentSearch, MAX_MATCH_COUNT} from '../../text/find/search';
+import {TabMatches} from '../models/TabMatches';
 
 const REFRESH_DELAY_MS = 100;
 

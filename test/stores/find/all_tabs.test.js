@@ -1,11 +1,11 @@
-import {finishCommand, openFind, SEARCH_DELAY_MS} from '../support/find';
+import {finishCommand, openFind, SEARCH_DELAY_MS} from '../../support/find';
 import {
   advanceTime,
   launchApp,
   openFile,
   relaunchApp,
   typeText,
-} from '../support/stores';
+} from '../../support/stores';
 
 const QUERY = {text: 'a', replacement: 'x', allTabs: true};
 

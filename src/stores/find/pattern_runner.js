@@ -1,5 +1,5 @@
 import {observable, runInAction} from 'mobx';
-import {runInBatches} from './batches';
+import {runInBatches} from '../batches';
 
 const SLOW_STEP_MS = 500;
 

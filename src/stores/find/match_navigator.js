@@ -1,4 +1,4 @@
-import {isSameSelection} from '../text/edits';
+import {isSameSelection} from '../../text/edits';
 
 /** An empty match at the cursor is the current one, not the next. */
 function* findAfterSelection(search, selection) {
