@@ -1,11 +1,13 @@
 import {action, computed, makeObservable, observableRef, reaction} from 'mobx';
 import {countRange, getFileByteCount, updateCounts} from '../text/counts';
 import {isEmptySelection} from '../text/edits';
+import {getSelectedLineRange} from '../text/line_range';
 import {runInBatches, yieldToEventLoop} from './batches';
 import {Snapshot} from './models/Snapshot';
 
-function countLines(document, {start, end}) {
-  return document.getLineIndex(end - 1) - document.getLineIndex(start) + 1;
+function countLines(document, selection) {
+  const range = getSelectedLineRange(document, selection);
+  return range.lastLineIndex - range.firstLineIndex + 1;
 }
 
 /** Counts the active tab and its selection, between keystrokes. */

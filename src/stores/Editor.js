@@ -9,19 +9,9 @@ import {
   mapSelection,
 } from '../text/edits';
 import {classifyUserEdit} from '../text/history';
+import {transferOffset} from '../text/position';
 import {createViewport} from '../text/viewport';
 import {Emitter} from '../utils/emitter';
-
-/** Returns the offset in `document` that stands where the tab's first visible row does. */
-function getScrollAnchor(tab, document) {
-  const lineIndex = tab.document.getLineIndex(tab.firstVisibleOffset);
-  const column = tab.firstVisibleOffset - tab.document.getLineStart(lineIndex);
-  const offset = document.getLineStart(lineIndex) + column;
-  return clampOffset(
-    document,
-    Math.min(offset, document.getLineEnd(lineIndex)),
-  );
-}
 
 /** Returns the request's change, with the `document` that its edit gives. */
 function prepareChange({tab, computeChange}) {
@@ -300,7 +290,7 @@ export class Editor {
         change.selection ?? mapSelection(tab.selection, edit),
       ),
       anchorIndex: change.keepsScrollPosition
-        ? getScrollAnchor(tab, document)
+        ? transferOffset(tab.document, document, tab.firstVisibleOffset)
         : null,
     });
   }

@@ -1,6 +1,6 @@
 import {createCursor} from '../text/edits';
 import {replaceAllMatches, replaceMatch} from '../text/find/replace';
-import {getPosition, getPositionOffset} from '../text/position';
+import {transferOffset} from '../text/position';
 import {formatCount} from '../utils/numbers';
 import {yieldToEventLoop} from './batches';
 
@@ -21,12 +21,11 @@ function computeReplaceAll({document, selection}, pattern, replacement) {
     return {count};
   }
   const result = document.replace(edit);
-  const position = getPosition(document, selection.start);
   return {
     count,
     edit,
     document: result,
-    selection: createCursor(getPositionOffset(result, position)),
+    selection: createCursor(transferOffset(document, result, selection.start)),
     keepsScrollPosition: true,
   };
 }

@@ -12,7 +12,7 @@ function defineSwitch(defaultValue) {
   return defineChoice(defaultValue, [true, false]);
 }
 
-export const SETTINGS_SCHEMA = {
+const SETTINGS_SCHEMA = {
   fontFamily: defineChoice('jetbrains-mono', Object.keys(FONTS)),
   fontSize: {
     defaultValue: 14,

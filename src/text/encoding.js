@@ -46,7 +46,7 @@ export const DEFAULT_FORMAT = {
 };
 
 /** `code` is `binary`, `invalid-encoding` or `unmappable`. */
-export class EncodingError extends Error {
+class EncodingError extends Error {
   constructor(code, encoding) {
     super(`${code} content for encoding ${encoding}`);
     this.code = code;

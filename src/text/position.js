@@ -28,3 +28,8 @@ export function getPositionOffset(document, {line, column}) {
   const end = document.getLineEnd(lineIndex);
   return clampOffset(document, clamp(start + column - 1, start, end));
 }
+
+/** Returns the offset in `target` with the line and column that `offset` has in `source`. */
+export function transferOffset(source, target, offset) {
+  return getPositionOffset(target, getPosition(source, offset));
+}

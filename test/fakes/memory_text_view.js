@@ -2,7 +2,7 @@ import {TextDocument} from '../../src/text/document';
 import {clamp} from '../../src/utils/numbers';
 
 export const ROW_HEIGHT = 20;
-export const VISIBLE_ROW_COUNT = 40;
+const VISIBLE_ROW_COUNT = 40;
 const ROW_BASELINE = 15;
 const MAX_ROW_LENGTH = 80;
 

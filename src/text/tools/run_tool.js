@@ -3,7 +3,7 @@ import {createPlainRows} from './preview';
 import {ToolError} from './tool_error';
 
 /** No tool grows a document beyond this many code units. */
-export const MAX_DOCUMENT_LENGTH = 50_000_000;
+const MAX_DOCUMENT_LENGTH = 50_000_000;
 
 const TOO_LARGE_MESSAGE = 'The result would be too large';
 const NOT_TEXT_MESSAGE = 'The result would not be plain text';
