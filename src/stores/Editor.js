@@ -7,6 +7,7 @@ import {
   getEditToText,
   isEmptyEdit,
   mapSelection,
+  narrowUserEdit,
 } from '../text/edits';
 import {classifyUserEdit} from '../text/history';
 import {transferOffset} from '../text/position';
@@ -346,7 +347,11 @@ export class Editor {
     let edit;
     let document;
     try {
-      edit = composeEdits(before.document, edits);
+      edit = narrowUserEdit(
+        before,
+        composeEdits(before.document, edits),
+        selection,
+      );
       document = before.document.replace(edit);
     } catch {
       // An edit outside the model's range proves a mismatch.

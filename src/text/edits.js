@@ -129,3 +129,27 @@ export function composeEdits(document, edits) {
   }
   return getEditBetween(document, result, range);
 }
+
+/**
+ * Returns a user's `edit` without the unchanged text before and after what was
+ * typed or deleted. UIKit can report the whole range whose attributes it touched.
+ * `before` is the state that the edit found, and `selection` the one that it left.
+ */
+export function narrowUserEdit(before, edit, selection) {
+  const {document} = before;
+  const start = Math.min(before.selection.start, selection.start);
+  const head = edit.text.slice(0, Math.max(start - edit.start, 0));
+  const tail = edit.text.slice(
+    Math.max(selection.end - edit.start, head.length),
+  );
+  const narrowed = {
+    start: edit.start + head.length,
+    end: edit.end - tail.length,
+    text: edit.text.slice(head.length, edit.text.length - tail.length),
+  };
+  const isEquivalent =
+    narrowed.start <= narrowed.end &&
+    document.slice(edit.start, narrowed.start) === head &&
+    document.slice(narrowed.end, edit.end) === tail;
+  return isEquivalent ? narrowed : edit;
+}

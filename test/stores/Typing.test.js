@@ -101,6 +101,17 @@ test('restores wrapped text although the cursor has moved on', async () => {
   expect(pressKeys(view, 'e', true)).toBe('(ab) cde|');
 });
 
+test('closes a bracket that the view reports with its whole line', async () => {
+  const {view} = await launchWithMarkedText('a | z');
+  view.replaceText(
+    {start: 2, end: 2, text: '('},
+    {start: 3, end: 3},
+    {edits: [{start: 0, end: 4, text: 'a ( z'}]},
+  );
+  await advanceTime();
+  expect(getMarkedText(view)).toBe('a (|) z');
+});
+
 test('adds nothing to a paste', async () => {
   const {view} = await launchWithMarkedText('|');
   view.paste('a(');

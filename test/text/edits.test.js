@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import {TextDocument} from '../../src/text/document';
-import {clampOffset, composeEdits, getEditToText} from '../../src/text/edits';
+import {
+  clampOffset,
+  composeEdits,
+  getEditToText,
+  narrowUserEdit,
+} from '../../src/text/edits';
 import {
   applyToString,
   createTextArbitrary,
@@ -67,4 +72,40 @@ test('composeEdits has the effect of its edits in sequence', () => {
 
 test('clampOffset moves out of a surrogate pair', () => {
   expect(clampOffset(TextDocument.fromText('a😀'), 2)).toBe(1);
+});
+
+test.each([
+  ['a keystroke', 'a(b', 2, {start: 1, end: 1, text: '('}],
+  ['Backspace', 'b', 0, {start: 0, end: 1, text: ''}],
+])('narrowUserEdit finds %s in a wider edit', (_, text, cursor, expected) => {
+  const before = {
+    document: TextDocument.fromText('ab'),
+    selection: {start: 1, end: 1},
+  };
+  const selection = {start: cursor, end: cursor};
+  expect(narrowUserEdit(before, {start: 0, end: 2, text}, selection)).toEqual(
+    expected,
+  );
+});
+
+test('narrowUserEdit keeps the effect of any edit', () => {
+  const text = createTextArbitrary(['a', 'b'], 5);
+  const edit = fc.record({first: fc.nat(), second: fc.nat(), text});
+  fc.assert(
+    fc.property(text, edit, edit, edit, (source, parameters, first, second) => {
+      const wideEdit = resolveEdit(source.length, parameters);
+      const expected = applyToString(source, wideEdit);
+      const before = {
+        document: TextDocument.fromText(source),
+        selection: resolveEdit(source.length, first),
+      };
+      const narrowed = narrowUserEdit(
+        before,
+        wideEdit,
+        resolveEdit(expected.length, second),
+      );
+      expect(applyToString(source, narrowed)).toBe(expected);
+    }),
+    {numRuns: 1000},
+  );
 });
