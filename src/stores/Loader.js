@@ -56,6 +56,21 @@ export class Loader {
     });
   }
 
+  /** Follows the files of restored tabs that have moved, so that none opens twice. */
+  start() {
+    for (const tab of this.workspace.tabs) {
+      tab.fileQueue.run(async () => {
+        // A failure is reported when the tab is read.
+        const file =
+          tab.file?.fileRef &&
+          (await this.files.getFileInfo(tab.file.fileRef).catch(() => null));
+        if (file && tab.file) {
+          tab.update({file});
+        }
+      });
+    }
+  }
+
   /** Resolves to whether the tab has its text. It never rejects. */
   async ensureLoaded(tab) {
     if (!tab.isLoaded) {

@@ -61,9 +61,10 @@ export function createStores(platform) {
 
 /** Restores what the database holds, then starts listening. It never rejects. */
 export async function startStores(stores) {
-  const {settings, recents, session, tools, sync, opener, commands} = stores;
+  const {settings, recents, session, tools, sync, loader, opener, commands} =
+    stores;
   await Promise.all(
     [settings, recents, session, tools, sync].map(store => store.restore()),
   );
-  [session, opener, commands, sync].forEach(store => store.start());
+  [session, loader, opener, commands, sync].forEach(store => store.start());
 }

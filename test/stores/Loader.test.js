@@ -1,6 +1,7 @@
 import {
   advanceTime,
   launchWithFile,
+  openFile,
   relaunchApp,
   typeText,
 } from '../support/stores';
@@ -152,4 +153,17 @@ test('watches a file again once the picker restores access', async () => {
   await app.opener.pickFiles();
   await changeOnDisk(app, 'theirs');
   expect(app.workspace.activeTab.conflict).not.toBeNull();
+});
+
+test('does not open a second tab for an unread file that moved while the app was closed', async () => {
+  const app = await launchWithFile('a');
+  await openFile(app, 'b.txt', 'b');
+  const {files} = app.platform;
+  const movedFile = files.putFile('moved.txt', 'a');
+  const getFileInfo = files.getFileInfo.bind(files);
+  files.getFileInfo = fileRef =>
+    getFileInfo(fileRef === 'a.txt' ? 'moved.txt' : fileRef);
+  const {opener, workspace} = await relaunchApp(app);
+  await opener.openFile(movedFile);
+  expect(workspace.tabs).toHaveLength(2);
 });
