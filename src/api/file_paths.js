@@ -91,9 +91,3 @@ export function getContainerRelativePath(cloudPath) {
     .every(segment => !['', '.', '..'].includes(segment));
   return isInside ? relativePath : null;
 }
-
-/** Returns `displayName` as a single path component. */
-export function sanitizeFileName(displayName) {
-  const fileName = displayName.replace(/[/:\0]/g, '-');
-  return /^\.{0,2}$/.test(fileName) ? 'Untitled' : fileName;
-}

@@ -1,9 +1,6 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
-import {
-  createFileInfo,
-  getContainerRelativePath,
-  sanitizeFileName,
-} from './file_paths';
+import {sanitizeFileName} from '../utils/file_names';
+import {createFileInfo, getContainerRelativePath} from './file_paths';
 import {subscribeToModule} from './native_events';
 
 /** Stands for a missing hash, as the module takes no null. It equals no SHA-256. */

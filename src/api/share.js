@@ -1,5 +1,5 @@
 import {toBase64} from '@exodus/bytes/base64.js';
-import {sanitizeFileName} from './file_paths';
+import {sanitizeFileName} from '../utils/file_names';
 
 export function shareFile(shareModule, displayName, bytes, anchor) {
   return shareModule.shareFile(

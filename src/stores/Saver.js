@@ -2,16 +2,12 @@ import {runInAction} from 'mobx';
 import {changeEncoding, encodeFile, ENCODINGS} from '../text/encoding';
 import {getLanguageForFileName, LANGUAGES} from '../text/languages/catalog';
 import {Emitter} from '../utils/emitter';
+import {sanitizeFileName} from '../utils/file_names';
 
 /** Returns the tab's name, with its language's extension if it is untitled. */
 export function getFileName({file, untitledName, language}) {
   const extension = LANGUAGES[language].extensions[0] ?? 'txt';
   return file?.displayName ?? `${untitledName}.${extension}`;
-}
-
-/** Removes what would make `name` a path. */
-function sanitizeFileName(name) {
-  return name.trim().replace(/[/:]/g, '-').replace(/^\.+$/, '');
 }
 
 /** Save and Save As. Both resolve to whether the file was written. */
@@ -53,7 +49,7 @@ export class Saver {
     if (name === null) {
       return false;
     }
-    const fileName = sanitizeFileName(name) || defaultName;
+    const fileName = sanitizeFileName(name.trim() || defaultName);
     const isSaved = await this.writeTab(tab, bytes =>
       this.files.exportFile(fileName, bytes),
     );

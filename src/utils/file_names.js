@@ -27,3 +27,9 @@ export function getDirectoryQualifier(file, files) {
   }
   return getEnd(file, segmentCount);
 }
+
+/** Returns `displayName` as a single path component. */
+export function sanitizeFileName(displayName) {
+  const fileName = displayName.replace(/[/:\0]/g, '-');
+  return /^\.{0,2}$/.test(fileName) ? 'Untitled' : fileName;
+}

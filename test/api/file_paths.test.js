@@ -1,7 +1,6 @@
 import {
   createFileInfo,
   getContainerRelativePath,
-  sanitizeFileName,
 } from '../../src/api/file_paths';
 
 const CLOUD = '/var/mobile/Library/Mobile Documents';
@@ -83,14 +82,4 @@ test.each([
   null,
 ])('finds no container path in %j', cloudPath => {
   expect(getContainerRelativePath(cloudPath)).toBeNull();
-});
-
-test.each([
-  ['notes.md', 'notes.md'],
-  ['.gitignore', '.gitignore'],
-  ['../a:b.md', '..-a-b.md'],
-  ['..', 'Untitled'],
-  ['', 'Untitled'],
-])('sanitizes the file name %j to %j', (displayName, expected) => {
-  expect(sanitizeFileName(displayName)).toBe(expected);
 });

@@ -1,4 +1,7 @@
-import {getDirectoryQualifier} from '../../src/utils/file_names';
+import {
+  getDirectoryQualifier,
+  sanitizeFileName,
+} from '../../src/utils/file_names';
 
 function qualifyFirst(...directories) {
   const files = directories.map(directory => ({
@@ -22,4 +25,14 @@ test('adds parent directories until they differ', () => {
 
 test('stops at the whole directory', () => {
   expect(qualifyFirst('Drive › A', 'Drive › A')).toBe('Drive › A');
+});
+
+test.each([
+  ['notes.md', 'notes.md'],
+  ['.gitignore', '.gitignore'],
+  ['../a:b.md', '..-a-b.md'],
+  ['..', 'Untitled'],
+  ['', 'Untitled'],
+])('sanitizes the file name %j to %j', (displayName, expected) => {
+  expect(sanitizeFileName(displayName)).toBe(expected);
 });
