@@ -1,4 +1,4 @@
-const {getCenter, pressPointer} = require('./pointer');
+const {getCenter, pressPointer} = require('./support/pointer');
 const {test, expect} = require('./support/fixtures');
 
 /** One digit of the default gutter font is 7.2 points wide. */

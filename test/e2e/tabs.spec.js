@@ -1,4 +1,4 @@
-const {getCenter, pressPointer} = require('./pointer');
+const {getCenter, pressPointer} = require('./support/pointer');
 const {test, expect} = require('./support/fixtures');
 
 const THIRTY_NAMES = Array.from(
@@ -73,4 +73,30 @@ test("keeps each tab's selection", async ({app}) => {
   await app.expectText('one.txt');
   await getTab(app, 'two.txt').click();
   await app.expectSelection(1, 3);
+});
+
+test('outlines the tab that is being dragged', async ({app}) => {
+  await openTabs(app, ['A', 'B']);
+  await liftTab(app, 'B');
+  await expect(getTab(app, 'B').locator('../..')).not.toHaveCSS(
+    'box-shadow',
+    'none',
+  );
+});
+
+test('starts at the active tab without scrolling past the others', async ({
+  app,
+  page,
+}) => {
+  await openTabs(app, THIRTY_NAMES);
+  await page.addInitScript(() => {
+    window.tabOffsets = new Set();
+    const recordOffset = ({target}) =>
+      target.querySelector?.('[role=tablist]') &&
+      window.tabOffsets.add(target.scrollLeft);
+    document.addEventListener('scroll', recordOffset, {capture: true});
+  });
+  await app.relaunch();
+  await expect(getTab(app, '39.txt')).toBeInViewport({ratio: 1});
+  expect(await page.evaluate(() => window.tabOffsets.size)).toBe(1);
 });

@@ -1,4 +1,4 @@
-const {getCenter, pressPointer} = require('./pointer');
+const {getCenter, pressPointer} = require('./support/pointer');
 const {test, expect} = require('./support/fixtures');
 const {ToolsSheet} = require('./support/tools_sheet');
 

@@ -1,4 +1,4 @@
-const {pressPointer} = require('./pointer');
+const {pressPointer} = require('./support/pointer');
 const {test, expect} = require('./support/fixtures');
 
 test('closes pairs and indents while typing at full speed', async ({app}) => {
