@@ -119,6 +119,8 @@ export class TextSurface {
     this.recordAnchor();
     this.appearance = createAppearance(props);
     this.view.dispatch({
+      // CodeMirror redraws the cursor for a selection, but not for new margins.
+      selection: isLayoutChanged ? this.view.state.selection : undefined,
       effects: [
         appearanceCompartment.reconfigure(this.appearance),
         replaceDecorations.of(

@@ -2,6 +2,7 @@ import {createContext, useContext} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   COMPACT_LAYOUT_MAX_WIDTH,
+  SHORT_LAYOUT_MAX_HEIGHT,
   WIDE_LAYOUT_MIN_WIDTH,
 } from '../theme/metrics';
 
@@ -25,6 +26,11 @@ export function useIsWide() {
 /** True on the smallest phones, and in Slide Over. */
 export function useIsCompact() {
   return useWindowDimensions().width <= COMPACT_LAYOUT_MAX_WIDTH;
+}
+
+/** True on a phone in landscape. */
+export function useIsShort() {
+  return useWindowDimensions().height <= SHORT_LAYOUT_MAX_HEIGHT;
 }
 
 /** Returns a hook for the style sheet `createStyles(theme)`, built once per theme. */

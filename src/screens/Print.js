@@ -1,18 +1,15 @@
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {useIsWide, useStores} from '../components/context';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useIsShort, useIsWide, useStores} from '../components/context';
 import {Button} from '../components/controls/button';
 import {PagePreview} from '../components/print/page_preview';
 import {PrintOptions} from '../components/print/print_options';
 import {ModalScreen} from '../components/sheets/modal_screen';
 import {SCREEN_MARGIN} from '../theme/metrics';
 
-/** In a shorter window, as on a phone in landscape, the options are beside the page. */
-const MIN_HEIGHT_FOR_COLUMN = 500;
-
 export function PrintScreen() {
   const {panels} = useStores();
   const isWide = useIsWide();
-  const isRow = useWindowDimensions().height < MIN_HEIGHT_FOR_COLUMN;
+  const isRow = useIsShort();
   return (
     <ModalScreen
       name="print"
@@ -20,6 +17,7 @@ export function PrintScreen() {
       leading={
         <Button
           variant="text"
+          isInBar
           title="Cancel"
           titleStyle={styles.cancel}
           onPress={() => panels.close('print')}

@@ -43,6 +43,7 @@ export function SettingsScreen() {
       trailing={
         <Button
           variant="text"
+          isInBar
           title="Done"
           onPress={() => panels.close('settings')}
         />

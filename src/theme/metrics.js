@@ -1,5 +1,6 @@
 export const WIDE_LAYOUT_MIN_WIDTH = 700;
 export const COMPACT_LAYOUT_MAX_WIDTH = 359;
+export const SHORT_LAYOUT_MAX_HEIGHT = 499;
 export const SCREEN_MARGIN = 16;
 export const TOUCH_TARGET_SIZE = 44;
 export const ANIMATION_DURATION_MS = 200;

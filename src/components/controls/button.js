@@ -10,11 +10,12 @@ const TITLE_COLORS = {
   text: 'accentText',
 };
 
-/** `variant` is `primary`, `secondary` or `text`. */
+/** `variant` is `primary`, `secondary` or `text`. `isInBar` is as for `Label`. */
 export function Button({
   title,
   icon,
   variant = 'primary',
+  isInBar,
   style,
   titleStyle,
   ...props
@@ -24,7 +25,11 @@ export function Button({
   return (
     <Touchable {...props} style={[styles.button, styles[variant], style]}>
       {icon && <Icon glyph={icon} color={color} size={18} strokeWidth={2} />}
-      <Label variant="button" color={color} style={[styles.title, titleStyle]}>
+      <Label
+        variant="button"
+        color={color}
+        isInBar={isInBar}
+        style={[styles.title, titleStyle]}>
         {title}
       </Label>
     </Touchable>

@@ -1,12 +1,26 @@
-import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
+import {useEffect, useState} from 'react';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../context';
 import {Button} from './button';
 import {Icon} from './icon';
 import {Label} from './label';
 
+/** A shorter wait shows nothing, so that a quick load does not flash a spinner. */
+const LOADING_DELAY_MS = 250;
+
 /** An icon, one sentence and one `action`: `{title, onPress}`. */
 export function EmptyState({icon, isLoading, message, action, style}) {
   const {colors} = useTheme();
+  const [hasDelayElapsed, setDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDelayElapsed(true), LOADING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (isLoading && !hasDelayElapsed) {
+    return <View style={style} />;
+  }
   return (
     <ScrollView
       style={style}

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {RADIUS} from '../../theme/metrics';
+import {RADIUS, TOUCH_TARGET_SIZE} from '../../theme/metrics';
 import {createStylesHook} from '../context';
 import {Label} from './label';
 import {Touchable} from './touchable';
@@ -50,7 +50,7 @@ const useStyles = createStylesHook(({colors}) => ({
     borderWidth: 1,
     justifyContent: 'center',
     minHeight: 28,
-    minWidth: 36,
+    minWidth: TOUCH_TARGET_SIZE,
     paddingHorizontal: 10,
   },
   fullWidth: {flex: 1},

@@ -37,6 +37,7 @@ export function TextField({
         autoCorrect={false}
         spellCheck={false}
         smartInsertDelete={false}
+        hitSlop={{top: 6, bottom: 6}}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         placeholderTextColor={colors.secondaryText}

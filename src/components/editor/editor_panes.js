@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook, useIsWide, useStores} from '../context';
@@ -7,6 +6,7 @@ import {FindResults} from '../find/find_results';
 import {PreviewPane} from '../preview/preview_pane';
 import {TabPlaceholder} from './tab_placeholder';
 import {TextPane} from './text_pane';
+import {useFocusSuspension} from './use_focus_suspension';
 
 /**
  * The text, with the preview or the find results beside it when wide and over
@@ -14,7 +14,7 @@ import {TextPane} from './text_pane';
  */
 export const EditorPanes = observer(function EditorPanes({rightInset}) {
   const styles = useStyles();
-  const {editor, find, panels, workspace} = useStores();
+  const {find, panels, workspace} = useStores();
   const isWide = useIsWide();
   const {left: leftInset} = useSafeAreaInsets();
   const tab = workspace.activeTab;
@@ -26,11 +26,7 @@ export const EditorPanes = observer(function EditorPanes({rightInset}) {
     (isWide || !panels.isOpen('find'));
   const isCovered = !isWide && (hasResults || hasPreview);
 
-  useEffect(() => {
-    if (isCovered) {
-      editor.blur();
-    }
-  }, [editor, isCovered]);
+  useFocusSuspension(isCovered);
 
   const hasSidePane = isWide && (hasResults || hasPreview);
   const coverStyle = [styles.cover, {paddingLeft: leftInset}];
@@ -41,7 +37,7 @@ export const EditorPanes = observer(function EditorPanes({rightInset}) {
           leftInset={leftInset}
           rightInset={hasSidePane ? 0 : rightInset}
         />
-        {tab && !tab.isEditable && <TabPlaceholder tab={tab} />}
+        {tab && !tab.isEditable && <TabPlaceholder key={tab.id} tab={tab} />}
       </View>
       {hasResults ? (
         <View

@@ -50,6 +50,7 @@ export const MinimalModeEdge = observer(function MinimalModeEdge() {
             title="Exit minimal mode"
             icon={Minimize}
             variant="secondary"
+            isInBar
             style={styles.button}
             titleStyle={styles.title}
             onPress={() => minimalMode.exit()}

@@ -50,5 +50,5 @@ export const AllTabsChip = observer(function AllTabsChip({style}) {
 const styles = StyleSheet.create({
   options: {flexDirection: 'row', gap: 2},
   option: {height: 32, width: 40},
-  fieldOption: {borderRadius: RADIUS.control - 2, height: 31, width: 34},
+  fieldOption: {borderRadius: RADIUS.control - 2, height: 32, width: 34},
 });

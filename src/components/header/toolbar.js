@@ -6,6 +6,7 @@ import {Label} from '../controls/label';
 import {CommandButton} from './command_button';
 import {FileMenu} from './file_menu';
 
+const BUTTON_GAP = 2;
 const OUTPUT_IDS = ['share', 'print'];
 const PANEL_IDS = [
   'find',
@@ -77,13 +78,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flex: 1,
     flexDirection: 'row',
-    minWidth: 4 * TOUCH_TARGET_SIZE,
+    gap: BUTTON_GAP,
+    minWidth: 4 * (TOUCH_TARGET_SIZE + BUTTON_GAP),
   },
   trailing: {
     flex: 1,
     flexDirection: 'row',
+    gap: BUTTON_GAP,
     justifyContent: 'flex-end',
-    minWidth: PANEL_IDS.length * TOUCH_TARGET_SIZE,
+    minWidth: PANEL_IDS.length * (TOUCH_TARGET_SIZE + BUTTON_GAP),
   },
   title: {flexShrink: 1},
   directory: {textAlign: 'center'},

@@ -2,12 +2,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {RecentRow} from '../cells/recent_row';
 import {Section, SectionTitle} from '../cells/section';
 import {useStores} from '../context';
 import {Button} from '../controls/button';
 import {Icon} from '../controls/icon';
 import {Label} from '../controls/label';
+import {RecentRow} from './recent_row';
 
 export const RecentList = observer(function RecentList() {
   const {platform, recents} = useStores();

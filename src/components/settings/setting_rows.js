@@ -24,7 +24,7 @@ export const SettingSegments = observer(function SettingSegments({
 }) {
   const {settings} = useStores();
   return (
-    <Row title={title}>
+    <Row canWrap title={title}>
       <SegmentedControl
         label={title}
         options={options}

@@ -40,7 +40,7 @@ export const SettingsList = observer(function SettingsList({onOpenPicker}) {
           hasChevron
           onPress={() => onOpenPicker('font')}
         />
-        <Row title="Font size">
+        <Row canWrap title="Font size">
           <FontSizeStepper />
         </Row>
         <SettingSegments

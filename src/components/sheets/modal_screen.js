@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS} from '../../theme/metrics';
@@ -14,13 +13,11 @@ const CARD_MARGIN = 12;
  */
 export function ModalScreen({name, title, leading, trailing, children}) {
   const styles = useStyles();
-  const {panels, editor} = useStores();
+  const {panels} = useStores();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const margin = isWide ? CARD_MARGIN : 0;
   const close = () => panels.close(name);
-
-  useEffect(() => editor.blur(), [editor]);
 
   return (
     <View

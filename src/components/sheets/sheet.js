@@ -31,42 +31,32 @@ export function useSheetSpace() {
 
 /**
  * The bottom sheet of the panel `name`. It stays above the keyboard, and mounts
- * `children` only while it is on screen. `isTall` fixes its height. Closing
- * gives the focus back to the editor, if it had it.
+ * `children` only while it is on screen. `isTall` fixes its height.
  */
 export const Sheet = observer(function Sheet({name, label, isTall, children}) {
   const styles = useStyles();
   const {colors, scheme} = useTheme();
-  const {panels, keyboard, editor, toast} = useStores();
+  const {panels, keyboard} = useStores();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const maxHeight = useMaxHeight();
   const isWide = useIsWide();
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef(null);
-  const wasEditorFocused = useRef(false);
   const isOpen = panels.isOpen(name);
 
   useEffect(() => {
     if (isOpen) {
-      wasEditorFocused.current = editor.isFocused;
-      editor.blur();
-      // An earlier toast would cover the header.
-      if (!toast.current?.isPersistent) {
-        toast.dismiss();
-      }
       sheetRef.current.show();
     } else if (sheetRef.current.isOpen()) {
       sheetRef.current.hide();
     }
-  }, [editor, isOpen, toast]);
+  }, [isOpen]);
 
   const handleClose = () => {
     // The panel can reopen while the sheet is still closing.
     if (panels.isOpen(name)) {
       sheetRef.current?.show();
-    } else if (wasEditorFocused.current && !panels.hasModalPanel) {
-      editor.focus();
     }
   };
 

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {formatCount, formatNumber} from '../../utils/numbers';
 import {useIsCompact, useIsWide, useStores} from '../context';
 import {Label} from '../controls/label';
@@ -16,19 +16,39 @@ function describeCount({total, selected}, name, separator) {
   return selected ? `${formatNumber(selected[name])}${separator}${text}` : text;
 }
 
-export const CountsLabel = observer(function CountsLabel() {
+/** Shows as many whole counts as fit: the others wrap to a row that is clipped. */
+export const CountsLabel = observer(function CountsLabel({rowHeight}) {
   const {counts} = useStores();
   const names = useIsWide() ? Object.keys(UNITS) : ['wordCount'];
   const separator = useIsCompact() ? '/' : ' of ';
+  const texts = counts.total
+    ? names.map(name => describeCount(counts, name, separator))
+    : ['Counting…'];
   return (
-    <Label variant="caption" color="secondaryText" isInBar style={styles.label}>
-      {counts.total
-        ? names.map(name => describeCount(counts, name, separator)).join(' · ')
-        : 'Counting…'}
-    </Label>
+    <View accessible style={[styles.rows, {height: rowHeight}]}>
+      {/* The first item of a row never wraps, so it is not a count. */}
+      <View style={[styles.spacer, {height: rowHeight}]} />
+      {texts.map((text, index) => (
+        <Label
+          key={index}
+          variant="caption"
+          color="secondaryText"
+          isInBar
+          style={styles.label}>
+          {index === 0 ? text : `\u00A0· ${text}`}
+        </Label>
+      ))}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  rows: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+  },
+  spacer: {width: 8},
   label: {fontVariant: ['tabular-nums']},
 });

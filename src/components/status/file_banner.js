@@ -8,6 +8,9 @@ import {createStylesHook, useStores} from '../context';
 import {Chip} from '../controls/chip';
 import {Label} from '../controls/label';
 
+/** With less room for the message, the buttons move below it. */
+const MIN_MESSAGE_WIDTH = 112;
+
 function describeProblem(tab, {loader, opener, saver, toast}) {
   const resolveConflict = resolve => () => {
     toast.dismissSubject(tab);
@@ -60,14 +63,16 @@ export const FileBanner = observer(function FileBanner() {
         <Label variant="tab" style={styles.message}>
           {message}
         </Label>
-        {Object.entries(actions).map(([title, onPress]) => (
-          <Chip
-            key={title}
-            title={title}
-            onPress={onPress}
-            style={styles.action}
-          />
-        ))}
+        <View style={styles.actions}>
+          {Object.entries(actions).map(([title, onPress]) => (
+            <Chip
+              key={title}
+              title={title}
+              onPress={onPress}
+              style={styles.action}
+            />
+          ))}
+        </View>
       </View>
     )
   );
@@ -78,9 +83,12 @@ const useStyles = createStylesHook(({colors}) => ({
     alignItems: 'center',
     backgroundColor: colors.accentTint,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: 8,
+    justifyContent: 'flex-end',
     paddingVertical: 10,
   },
-  message: {flex: 1, fontWeight: '400'},
+  message: {flexBasis: MIN_MESSAGE_WIDTH, flexGrow: 1, fontWeight: '400'},
+  actions: {flexDirection: 'row', gap: 8},
   action: {backgroundColor: colors.surfaceBackground},
 }));

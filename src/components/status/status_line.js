@@ -7,8 +7,9 @@ import {LANGUAGES} from '../../text/languages/catalog';
 import {LINE_ENDINGS} from '../../text/line_endings';
 import {getSelectedLineRange} from '../../text/line_range';
 import {getPosition} from '../../text/position';
+import {RADIUS, TOUCH_TARGET_SIZE} from '../../theme/metrics';
 import {formatCount, formatNumber} from '../../utils/numbers';
-import {useIsWide, useStores} from '../context';
+import {useIsCompact, useIsWide, useStores} from '../context';
 import {Icon} from '../controls/icon';
 import {Label} from '../controls/label';
 import {createChoiceItems, MenuButton} from '../controls/menu_button';
@@ -16,8 +17,14 @@ import {Touchable} from '../controls/touchable';
 import {CountsLabel} from './counts_label';
 import {SyncButton} from './sync_button';
 
-const HEIGHT = 30;
-const HIT_SLOP = {top: 4, bottom: 10};
+/** A pointer needs no room for a thumb. */
+const DESKTOP_HEIGHT = 30;
+/** The buttons reach this far into the bottom safe area, and their text stays above it. */
+export const STATUS_LINE_INSET_OVERLAP = TOUCH_TARGET_SIZE - DESKTOP_HEIGHT;
+
+function useHeight() {
+  return useStores().platform.isDesktop ? DESKTOP_HEIGHT : TOUCH_TARGET_SIZE;
+}
 
 /** Returns `{text, spokenText}` for the cursor or the selected lines. */
 function describeSelection({document, selection}) {
@@ -48,9 +55,8 @@ const PositionButton = observer(function PositionButton({tab}) {
     <Touchable
       aria-label={spokenText}
       accessibilityHint="Opens Go to Line"
-      hitSlop={HIT_SLOP}
       onPress={() => commands.run('goToLine')}
-      style={styles.button}>
+      style={[styles.button, styles.positionButton]}>
       <StatusLabel style={styles.position}>{text}</StatusLabel>
     </Touchable>
   );
@@ -62,7 +68,7 @@ const FormatLabels = observer(function FormatLabels({tab}) {
   return (
     <>
       {(isWide || encoding !== 'utf8') && (
-        <StatusLabel style={styles.item}>
+        <StatusLabel style={isWide && styles.item}>
           {ENCODINGS[encoding].title}
         </StatusLabel>
       )}
@@ -77,12 +83,13 @@ const FormatLabels = observer(function FormatLabels({tab}) {
 
 const LanguageMenu = observer(function LanguageMenu({tab}) {
   const {title} = LANGUAGES[tab.language];
+  const height = useHeight();
   return (
     <MenuButton
       label={`Language: ${title}`}
       items={createChoiceItems(LANGUAGES, tab.language)}
       onSelect={language => tab.update({language})}>
-      <View style={styles.button}>
+      <View style={[styles.button, {height}]}>
         <StatusLabel color="text" style={styles.language}>
           {title}
         </StatusLabel>
@@ -95,11 +102,19 @@ const LanguageMenu = observer(function LanguageMenu({tab}) {
 export const StatusLine = observer(function StatusLine() {
   const tab = useStores().workspace.activeTab;
   const isLoaded = tab?.isLoaded;
+  const isCompact = useIsCompact();
+  const height = useHeight();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, {height}]}>
       {isLoaded && <PositionButton tab={tab} />}
-      <View style={styles.counts}>{isLoaded && <CountsLabel />}</View>
-      <SyncButton />
+      <View style={styles.counts}>
+        {isLoaded && <CountsLabel rowHeight={height} />}
+      </View>
+      <SyncButton
+        isHiddenWhileSyncing={isCompact}
+        iconSize={16}
+        style={{height}}
+      />
       {isLoaded && <FormatLabels tab={tab} />}
       {isLoaded && <LanguageMenu tab={tab} />}
     </View>
@@ -110,19 +125,18 @@ const styles = StyleSheet.create({
   line: {
     alignItems: 'center',
     flexDirection: 'row',
-    height: HEIGHT,
     paddingHorizontal: 8,
   },
   button: {
     alignItems: 'center',
-    borderRadius: 6,
+    borderRadius: RADIUS.control,
     flexDirection: 'row',
     gap: 4,
-    height: HEIGHT,
     paddingHorizontal: 8,
   },
-  position: {fontVariant: ['tabular-nums']},
-  counts: {flex: 1, paddingLeft: 8},
+  positionButton: {alignSelf: 'stretch', flexShrink: 1},
+  position: {flexShrink: 1, fontVariant: ['tabular-nums']},
+  counts: {flex: 1},
   item: {paddingHorizontal: 8},
   language: {fontWeight: '500'},
 });

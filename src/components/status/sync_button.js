@@ -1,7 +1,6 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {observer} from 'mobx-react';
-import {StyleSheet} from 'react-native';
 import {formatCount} from '../../utils/numbers';
 import {useStores} from '../context';
 import {IconButton} from '../controls/icon_button';
@@ -65,12 +64,15 @@ async function explainStatus({platform, settings, sync}) {
   }
 }
 
-/** The cloud, slashed while changes cannot sync. The launch screen shows only that. */
-export const SyncButton = observer(function SyncButton({isOnLaunchScreen}) {
+/** The cloud, slashed while changes cannot sync. Other props go to its `IconButton`. */
+export const SyncButton = observer(function SyncButton({
+  isHiddenWhileSyncing,
+  ...props
+}) {
   const stores = useStores();
   const {status} = stores.sync;
   const isSyncing = status === 'available';
-  if (isOnLaunchScreen && isSyncing) {
+  if (isHiddenWhileSyncing && isSyncing) {
     return null;
   }
   return (
@@ -79,17 +81,7 @@ export const SyncButton = observer(function SyncButton({isOnLaunchScreen}) {
       label={DESCRIPTIONS[status].title}
       color="secondaryText"
       onPress={() => explainStatus(stores)}
-      {...(!isOnLaunchScreen && STATUS_LINE_PROPS)}
+      {...props}
     />
   );
 });
-
-const styles = StyleSheet.create({
-  statusLineButton: {borderRadius: 6, height: 30},
-});
-
-const STATUS_LINE_PROPS = {
-  iconSize: 16,
-  hitSlop: {top: 4, bottom: 10},
-  style: styles.statusLineButton,
-};

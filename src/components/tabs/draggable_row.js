@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   scrollTo,
@@ -9,8 +10,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {useEffect, useState} from 'react';
-import {ANIMATION_DURATION_MS} from '../../theme/metrics';
+import {ANIMATION_DURATION_MS, RADIUS} from '../../theme/metrics';
+import {createStylesHook} from '../context';
 import {getDropIndex, getNeighborShift, getTabOffset} from './tab_layout';
 
 const LONG_PRESS_MS = 300;
@@ -23,11 +24,13 @@ function DraggableItem({
   widths,
   drag,
   scrollX,
+  isLifted,
   onDragStart,
   onDrop,
   onWidthChange,
   children,
 }) {
+  const styles = useStyles();
   const {draggedIndex, dropIndex, translation, pointer} = drag;
   const gesture = usePanGesture({
     activateAfterLongPress: LONG_PRESS_MS,
@@ -70,7 +73,9 @@ function DraggableItem({
       <Animated.View
         onLayout={event => onWidthChange(event.nativeEvent.layout.width)}
         style={[styles.item, dragStyle]}>
-        {children}
+        <View style={[styles.content, isLifted && styles.lifted]}>
+          {children}
+        </View>
       </Animated.View>
     </GestureDetector>
   );
@@ -83,7 +88,9 @@ function DraggableItem({
  */
 export function DraggableRow({items, widths, scroll, onDrop, onWidthChange}) {
   const {ref: scrollRef, x: scrollX, width: scrollWidth} = scroll;
-  const [isDragging, setDragging] = useState(false);
+  const styles = useStyles();
+  const [liftedKey, setLiftedKey] = useState(null);
+  const isDragging = liftedKey !== null;
   const draggedIndex = useSharedValue(-1);
   /** The touch, in the scroll view's frame. */
   const pointer = useSharedValue({startX: 0, startScrollX: 0, x: 0});
@@ -122,7 +129,8 @@ export function DraggableRow({items, widths, scroll, onDrop, onWidthChange}) {
           widths={widths}
           drag={{draggedIndex, dropIndex, translation, pointer}}
           scrollX={scrollX}
-          onDragStart={() => setDragging(true)}
+          isLifted={key === liftedKey}
+          onDragStart={() => setLiftedKey(key)}
           onDrop={onDrop}
           onWidthChange={width => onWidthChange(key, width)}>
           {element}
@@ -132,7 +140,11 @@ export function DraggableRow({items, widths, scroll, onDrop, onWidthChange}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({colors}) => ({
   row: {flexDirection: 'row'},
   item: {paddingHorizontal: 1, paddingVertical: 5},
-});
+  content: {borderRadius: RADIUS.control},
+  lifted: {
+    boxShadow: `0 0 0 1px ${colors.accent}, 0 1px 4px rgba(0, 0, 0, 0.3)`,
+  },
+}));

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
-import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
   useAnimatedRef,
   useReducedMotion,
@@ -16,10 +16,13 @@ import {getTabOffset} from './tab_layout';
 
 /** How much of the next tab shows beside the active one, as a hint of more. */
 const PEEK_WIDTH = 24;
+/** Of the window's width, so that a long name leaves its close button in view. */
+const MAX_TAB_WIDTH_FRACTION = 0.66;
 
 export const TabBar = observer(function TabBar() {
   const {workspace} = useStores();
   const {tabs, activeTab} = workspace;
+  const {width: windowWidth} = useWindowDimensions();
   const scrollRef = useAnimatedRef();
   const scrollX = useScrollOffset(scrollRef);
   const isMotionReduced = useReducedMotion();
@@ -27,24 +30,29 @@ export const TabBar = observer(function TabBar() {
   const [widthsById, setWidthsById] = useState({});
   const [dropCount, setDropCount] = useState(0);
 
+  const hasScrolled = useRef(false);
+
+  const isMeasured = scrollWidth > 0 && tabs.every(tab => tab.id in widthsById);
   const widths = tabs.map(tab => widthsById[tab.id] ?? 0);
   const activeIndex = tabs.indexOf(activeTab);
   const activeStart = getTabOffset(widths, activeIndex);
   const activeEnd = getTabOffset(widths, activeIndex + 1);
 
   useEffect(() => {
+    if (!isMeasured) {
+      return;
+    }
     const x = clamp(
       scrollX.get(),
       activeEnd + PEEK_WIDTH - scrollWidth,
       activeStart - PEEK_WIDTH,
     );
-    if (scrollWidth > 0) {
-      scrollRef.current?.scrollTo({
-        x: Math.max(x, 0),
-        animated: !isMotionReduced,
-      });
-    }
+    // A bar that has just appeared starts at its active tab.
+    const animated = hasScrolled.current && !isMotionReduced;
+    scrollRef.current?.scrollTo({x: Math.max(x, 0), animated});
+    hasScrolled.current = true;
   }, [
+    isMeasured,
     activeStart,
     activeEnd,
     scrollWidth,
@@ -53,6 +61,7 @@ export const TabBar = observer(function TabBar() {
     isMotionReduced,
   ]);
 
+  const maxTabWidth = windowWidth * MAX_TAB_WIDTH_FRACTION;
   const files = tabs.map(tab => tab.file).filter(Boolean);
   const items = tabs.map(tab => ({
     key: tab.id,
@@ -60,6 +69,7 @@ export const TabBar = observer(function TabBar() {
       <TabItem
         tab={tab}
         isActive={tab === activeTab}
+        maxWidth={maxTabWidth}
         qualifier={tab.file && getDirectoryQualifier(tab.file, files)}
       />
     ),

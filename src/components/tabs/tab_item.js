@@ -17,7 +17,12 @@ const MOVE_ACTIONS = [
 ];
 
 /** `qualifier` is the directory that tells the tab from one of the same name. */
-export const TabItem = observer(function TabItem({tab, qualifier, isActive}) {
+export const TabItem = observer(function TabItem({
+  tab,
+  qualifier,
+  isActive,
+  maxWidth,
+}) {
   const styles = useStyles();
   const {closer, workspace} = useStores();
   const {displayName, isDirty} = tab;
@@ -29,7 +34,7 @@ export const TabItem = observer(function TabItem({tab, qualifier, isActive}) {
   }
 
   return (
-    <View style={[styles.tab, isActive && styles.activeTab]}>
+    <View style={[styles.tab, isActive && styles.activeTab, {maxWidth}]}>
       <Touchable
         role={TAB_ROLE}
         aria-selected={isActive}
@@ -94,8 +99,8 @@ const useStyles = createStylesHook(({colors}) => ({
     paddingRight: 30,
   },
   dot: {backgroundColor: colors.accent, borderRadius: 4, height: 7, width: 7},
-  name: {maxWidth: 180, minWidth: 20},
-  qualifier: {maxWidth: 110},
+  name: {flexShrink: 1, maxWidth: 180, minWidth: 20},
+  qualifier: {flexShrink: 1, maxWidth: 110},
   close: {
     borderRadius: 6,
     height: 24,

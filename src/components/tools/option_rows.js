@@ -13,7 +13,7 @@ function IntegerRow({field: {title, minimum}, value, onChange, onFocusChange}) {
   const {tools} = useStores();
   const number = Number(value);
   return (
-    <Row title={title}>
+    <Row canWrap title={title}>
       <View style={styles.stepper}>
         <IconButton
           icon={Minus}
@@ -24,6 +24,8 @@ function IntegerRow({field: {title, minimum}, value, onChange, onFocusChange}) {
         <TextField
           label={title}
           inputMode="numeric"
+          // The number pad has no Return key, so iOS puts this one above it.
+          returnKeyType="done"
           maxLength={MAX_DIGIT_COUNT}
           selectTextOnFocus
           isInvalid={value === '' || number < minimum}
@@ -77,5 +79,5 @@ const styles = StyleSheet.create({
     marginRight: -10,
     marginVertical: -4,
   },
-  number: {height: 34, width: 76},
+  number: {height: 36, width: 76},
 });

@@ -5,6 +5,7 @@ import {ChipRow} from './chip_row';
 import {ChoiceField} from './choice_field';
 import {LiteralField} from './literal_field';
 import {OptionRows} from './option_rows';
+import {ReturnKeyListener} from './return_key_listener';
 
 function getFieldNames({tool: {fields}}, ...types) {
   return Object.keys(fields).filter(name => types.includes(fields[name].type));
@@ -36,6 +37,9 @@ function Inputs({form, isCompact, onFocus}) {
           autoFocus={tools.hasHardwareKeyboard}
           onFocus={onFocus}
         />
+      )}
+      {!textName && tools.hasHardwareKeyboard && (
+        <ReturnKeyListener onReturn={() => tools.applyForm()} />
       )}
       {textName && !isCompact && <PresetChips form={form} name={textName} />}
     </>

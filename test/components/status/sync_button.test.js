@@ -39,13 +39,13 @@ test.each([
   expect(screen.getByRole('button', {name})).toBeOnTheScreen();
 });
 
-test('is absent from the launch screen while sync runs', () => {
-  renderButton({isOnLaunchScreen: true});
+test('is absent while sync runs, with isHiddenWhileSyncing', () => {
+  renderButton({isHiddenWhileSyncing: true});
   expect(screen.queryByRole('button')).toBeNull();
 });
 
-test('appears on the launch screen when sync stops', async () => {
-  renderButton({isOnLaunchScreen: true});
+test('appears when sync stops, with isHiddenWhileSyncing', async () => {
+  renderButton({isHiddenWhileSyncing: true});
   await act(() => device.changeConditions({isOffline: true}));
   expect(screen.getByRole('button')).toBeOnTheScreen();
 });

@@ -61,8 +61,13 @@ export const RecentRow = observer(function RecentRow({entry, isEditing}) {
         {!isEditing && (
           <Label
             isInBar
+            numberOfLines={2}
             color={isUnavailable ? 'accentText' : 'secondaryText'}
-            style={[styles.detail, isUnavailable && styles.reopen]}>
+            style={[
+              styles.detail,
+              styles.status,
+              isUnavailable && styles.reopen,
+            ]}>
             {status}
           </Label>
         )}
@@ -101,6 +106,7 @@ const useStyles = createStylesHook(({colors}) => ({
   names: {flex: 1, gap: 2},
   name: {fontWeight: '500'},
   detail: {fontSize: 13},
+  status: {maxWidth: '38%', textAlign: 'right'},
   reopen: {fontWeight: '600'},
   remove: {marginRight: 6},
 }));
