@@ -23,14 +23,28 @@ export function getAppearanceKey(props) {
   );
 }
 
+/** Lays out a sample row, as canvas metrics round differently from the page's. */
+function measureSampleRow(fontShorthand) {
+  const row = document.createElement('div');
+  row.style.cssText = `position: fixed; top: 0; font: ${fontShorthand}`;
+  row.innerHTML = '<span>x</span><span style="display: inline-block"></span>';
+  document.getElementById('root').append(row);
+  const [glyphTop, baseline] = [...row.children].map(
+    child => child.getBoundingClientRect().top,
+  );
+  row.remove();
+  return {glyphTop, baseline};
+}
+
+const metricsByFont = new Map();
+
 /** Returns how far below the top of a row its glyphs and its baseline are. */
 export function measureFont({font, fontSize, lineHeight}) {
-  const context = document.createElement('canvas').getContext('2d');
-  context.font = `${fontSize}px "${font.regular}"`;
-  const {fontBoundingBoxAscent: ascent, fontBoundingBoxDescent: descent} =
-    context.measureText('x');
-  const glyphTop = Math.floor((lineHeight - ascent - descent) / 2);
-  return {glyphTop, baseline: glyphTop + ascent};
+  const fontShorthand = `${fontSize}px/${lineHeight}px "${font.regular}"`;
+  if (!metricsByFont.has(fontShorthand)) {
+    metricsByFont.set(fontShorthand, measureSampleRow(fontShorthand));
+  }
+  return metricsByFont.get(fontShorthand);
 }
 
 /** Returns the extensions that apply `props` to the view. */

@@ -41,7 +41,7 @@ export const EditorScreen = observer(function EditorScreen() {
   const hasInspector = isWide && panels.isOpen('inspector');
   const hasSheet =
     panels.isOpen('tools') || (!isWide && panels.isOpen('inspector'));
-  const hasModalPanel = hasSheet || panels.hasModalPanel;
+  const {hasModalPanel} = panels;
   const hasStatusLine = !isMinimal && !keyboard.isVisible;
   const footerPadding = Math.max(
     keyboard.height,

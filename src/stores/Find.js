@@ -10,8 +10,8 @@ import {compilePattern, escapeRegex} from '../text/find/pattern';
 import {TaskQueue} from '../utils/task_queue';
 import {MatchNavigator} from './find/match_navigator';
 import {PatternRunner} from './find/pattern_runner';
+import {Replacer} from './find/replacer';
 import {Searcher} from './find/searcher';
-import {Replacer} from './Replacer';
 
 const MAX_SEED_LENGTH = 200;
 const NO_VISIBLE_MATCHES = {ranges: [], current: null};

@@ -1,4 +1,11 @@
-import {action, computed, makeObservable, observable, reaction} from 'mobx';
+import {
+  action,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+} from 'mobx';
 
 /** These cover the editor, and only one is open at a time. */
 const MODAL_PANELS = ['tools', 'settings', 'print'];
@@ -8,8 +15,13 @@ export class Panels {
   /** In order of opening. */
   openPanels = observable.set();
 
+  /** True in a narrow window, where the inspector is a sheet. */
+  isInspectorModal = false;
+
   constructor({workspace}) {
     makeObservable(this, {
+      isInspectorModal: observableRef,
+      setInspectorModal: action,
       hasOpenPanel: computed,
       hasModalPanel: computed,
       open: action,
@@ -30,7 +42,17 @@ export class Panels {
   }
 
   get hasModalPanel() {
-    return MODAL_PANELS.some(name => this.isOpen(name));
+    return this.getModalNames().some(name => this.isOpen(name));
+  }
+
+  getModalNames() {
+    return this.isInspectorModal
+      ? [...MODAL_PANELS, 'inspector']
+      : MODAL_PANELS;
+  }
+
+  setInspectorModal(isInspectorModal) {
+    this.isInspectorModal = isInspectorModal;
   }
 
   isOpen(name) {
@@ -38,9 +60,9 @@ export class Panels {
   }
 
   open(name) {
-    MODAL_PANELS.filter(other => other !== name).forEach(other =>
-      this.close(other),
-    );
+    this.getModalNames()
+      .filter(other => other !== name)
+      .forEach(other => this.close(other));
     this.openPanels.add(name);
   }
 

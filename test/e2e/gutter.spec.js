@@ -26,16 +26,25 @@ async function goToLine(app, input) {
  * number on screen, measured against the text line that starts with `L<number>`.
  */
 function measureNumbers() {
-  const context = document.createElement('canvas').getContext('2d');
+  // An empty inline block stands on the baseline.
+  const measureAscent = ({fontSize, fontFamily}) => {
+    const row = document.createElement('div');
+    row.style.font = `${fontSize} ${fontFamily}`;
+    row.innerHTML = '<span>x</span><span style="display: inline-block"></span>';
+    document.getElementById('root').append(row);
+    const [top, baseline] = [...row.children].map(
+      child => child.getBoundingClientRect().top,
+    );
+    row.remove();
+    return baseline - top;
+  };
   const measureStart = (node, length) => {
     const range = document.createRange();
     range.setStart(node, 0);
     range.setEnd(node, length);
     const [rectangle, ...wrappedRows] = range.getClientRects();
-    const {fontSize, fontFamily} = getComputedStyle(node.parentElement);
-    context.font = `${fontSize} ${fontFamily}`;
     const baseline =
-      rectangle.top + context.measureText('0').fontBoundingBoxAscent;
+      rectangle.top + measureAscent(getComputedStyle(node.parentElement));
     return {baseline, left: rectangle.left, isWrapped: wrappedRows.length > 0};
   };
   const getTextNodes = root => {
@@ -72,7 +81,7 @@ async function expectAlignedNumbers(app, visibleNumber) {
     expect(numbers.map(({number}) => number)).toContain(String(visibleNumber));
     expect(
       numbers.filter(
-        ({baselineError, isClipped}) => baselineError > 1 || isClipped,
+        ({baselineError, isClipped}) => baselineError > 0.7 || isClipped,
       ),
     ).toEqual([]);
   }).toPass({timeout: 10000});

@@ -67,3 +67,11 @@ test('defers the top edge only in minimal mode', async () => {
   minimalMode.exit();
   expect(platform.calls.setTopEdgeDeferred).toEqual([[true], [false]]);
 });
+
+test('does not open the find bar under the inspector sheet', async () => {
+  const {commands, panels} = await launchWithFile('');
+  panels.setInspectorModal(true);
+  commands.run('toggleInspector');
+  commands.run('find');
+  expect([...panels.openPanels]).toEqual(['inspector']);
+});

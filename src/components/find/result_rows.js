@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import {observer} from 'mobx-react';
 import {ActivityIndicator, Text, useWindowDimensions, View} from 'react-native';
 import {getFileErrorMessage} from '../../stores/file_messages';
-import {formatMatchCount} from '../../stores/Replacer';
+import {formatMatchCount} from '../../stores/find/replacer';
 import {createSnippet} from '../../text/find/snippet';
 import {getGutterDigitCount} from '../../text/gutter';
 import {CODE_FONT} from '../../theme/fonts';

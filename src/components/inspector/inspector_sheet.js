@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useStores} from '../context';
 import {Sheet, SheetBody} from '../sheets/sheet';
 import {SheetHeader} from '../sheets/sheet_header';
@@ -5,6 +6,12 @@ import {InspectorSections} from './inspector_sections';
 
 export function InspectorSheet() {
   const {panels} = useStores();
+
+  useEffect(() => {
+    panels.setInspectorModal(true);
+    return () => panels.setInspectorModal(false);
+  }, [panels]);
+
   return (
     <Sheet name="inspector" label="Inspector">
       <SheetHeader

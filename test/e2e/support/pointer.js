@@ -1,4 +1,5 @@
 const LONG_PRESS_MS = 450;
+const FLING_TIMEOUT_MS = 150;
 const STEP_COUNT = 12;
 
 /** One finger on the page, as real touch events. */
@@ -36,8 +37,10 @@ class Finger {
     }
   }
 
-  release() {
-    return this.dispatch('touchEnd');
+  /** The finger stops first: after a fling, Chromium swallows the next tap. */
+  async release() {
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
+    await this.dispatch('touchEnd');
   }
 }
 

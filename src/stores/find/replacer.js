@@ -1,8 +1,8 @@
-import {createCursor} from '../text/edits';
-import {replaceAllMatches, replaceMatch} from '../text/find/replace';
-import {transferOffset} from '../text/position';
-import {formatCount} from '../utils/numbers';
-import {yieldToEventLoop} from './batches';
+import {createCursor} from '../../text/edits';
+import {replaceAllMatches, replaceMatch} from '../../text/find/replace';
+import {transferOffset} from '../../text/position';
+import {formatCount} from '../../utils/numbers';
+import {yieldToEventLoop} from '../batches';
 
 export function formatMatchCount(count) {
   return formatCount(count, 'match', 'matches');
