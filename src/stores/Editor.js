@@ -1,4 +1,4 @@
-import {action, makeObservable, observableRef, reaction} from 'mobx';
+import {action, computed, makeObservable, observableRef, reaction} from 'mobx';
 import {
   clampOffset,
   clampSelection,
@@ -11,7 +11,7 @@ import {
 } from '../text/edits';
 import {classifyUserEdit} from '../text/history';
 import {transferOffset} from '../text/position';
-import {createViewport} from '../text/viewport';
+import {createViewport, isSameLayout} from '../text/viewport';
 import {Emitter} from '../utils/emitter';
 
 /** Returns the request's change, with the `document` that its edit gives. */
@@ -58,6 +58,7 @@ export class Editor {
     makeObservable(this, {
       viewTab: observableRef,
       viewport: observableRef,
+      visibleLines: computed({equals: isSameLayout}),
       isFocused: observableRef,
       isFocusRequested: observableRef,
       attachView: action,
@@ -89,6 +90,11 @@ export class Editor {
     onEditorGeometry: event => this.handleGeometry(event),
     onEditorFocus: event => this.handleFocus(event),
   };
+
+  /** The viewport's `lines`, which change only when one of them moves. */
+  get visibleLines() {
+    return this.viewport?.lines ?? [];
+  }
 
   attachView(view) {
     this.detachView();

@@ -35,3 +35,19 @@ export function findLineIndexAt({lines}, y) {
   const line = lines.find(({bottom}) => y < bottom) ?? lines[lines.length - 1];
   return line.lineIndex;
 }
+
+/** Compares the `lines` of two viewports. */
+export function isSameLayout(first, second) {
+  return (
+    first.length === second.length &&
+    first.every(({lineIndex, top, bottom, baseline}, index) => {
+      const other = second[index];
+      return (
+        lineIndex === other.lineIndex &&
+        top === other.top &&
+        bottom === other.bottom &&
+        baseline === other.baseline
+      );
+    })
+  );
+}

@@ -53,13 +53,11 @@ async function getRenderedComponents(action) {
   return [...names].sort();
 }
 
-test('a keystroke re-renders only the gutter rows, the band and the status labels', async () => {
+test('a keystroke re-renders only the status labels', async () => {
   const {view} = await renderWithFile('# Title\n');
   await perform(() => view.type('a'));
   expect(await getRenderedComponents(() => view.type('b'))).toEqual([
     'CountsLabel',
-    'CurrentLineBand',
-    'LineNumbers',
     'PositionButton',
   ]);
 });

@@ -1,19 +1,16 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
-import {isEmptySelection} from '../../text/edits';
 import {createStylesHook, useStores} from '../context';
 import {getLayerOrigin, ScrollLayer} from './scroll_layer';
 
 export const CurrentLineBand = observer(function CurrentLineBand({scrollY}) {
   const styles = useStyles();
-  const {viewTab: tab, viewport} = useStores().editor;
-  if (!viewport || !isEmptySelection(tab.selection)) {
-    return null;
-  }
-  const cursorLineIndex = tab.document.getLineIndex(tab.selection.start);
-  const line = viewport.lines.find(
-    ({lineIndex}) => lineIndex === cursorLineIndex,
-  );
+  const {viewTab: tab, visibleLines} = useStores().editor;
+  const line =
+    tab?.selectedLines.isCursor &&
+    visibleLines.find(
+      ({lineIndex}) => lineIndex === tab.selectedLines.firstLineIndex,
+    );
   if (!line) {
     return null;
   }

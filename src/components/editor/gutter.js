@@ -2,9 +2,7 @@ import {observer} from 'mobx-react';
 import {memo} from 'react';
 import {Text, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {isEmptySelection} from '../../text/edits';
 import {getGutterDigitCount} from '../../text/gutter';
-import {getSelectedLineRange} from '../../text/line_range';
 import {CODE_FONT, getLineNumberFontSize} from '../../theme/fonts';
 import {createStylesHook, useStores} from '../context';
 import {getLayerOrigin, ScrollLayer} from './scroll_layer';
@@ -41,16 +39,12 @@ const LineNumber = memo(function LineNumber({
 });
 
 const LineNumbers = observer(function LineNumbers({fontSize, scrollY}) {
-  const {viewTab: tab, viewport} = useStores().editor;
-  if (!viewport) {
+  const {viewTab: tab, visibleLines} = useStores().editor;
+  if (!tab) {
     return null;
   }
-  const {firstLineIndex, lastLineIndex} = getSelectedLineRange(
-    tab.document,
-    tab.selection,
-  );
-  const hasCursor = isEmptySelection(tab.selection);
-  const lines = viewport.lines.filter(line => line.baseline !== null);
+  const {firstLineIndex, lastLineIndex, isCursor} = tab.selectedLines;
+  const lines = visibleLines.filter(line => line.baseline !== null);
   const origins = new Set(lines.map(line => getLayerOrigin(line.top)));
   return [...origins].map(origin => (
     <ScrollLayer key={origin} origin={origin} scrollY={scrollY}>
@@ -65,7 +59,7 @@ const LineNumbers = observer(function LineNumbers({fontSize, scrollY}) {
             isSelected={
               lineIndex >= firstLineIndex && lineIndex <= lastLineIndex
             }
-            isCursorLine={hasCursor && lineIndex === firstLineIndex}
+            isCursorLine={isCursor && lineIndex === firstLineIndex}
           />
         ))}
     </ScrollLayer>

@@ -2,6 +2,7 @@ import {
   action,
   compareShallow,
   computed,
+  computedStruct,
   makeObservable,
   observableRef,
   observableStruct,
@@ -12,12 +13,14 @@ import {
   createCursor,
   getChangedRange,
   isEmptyEdit,
+  isEmptySelection,
   mapOffset,
   mapSelection,
 } from '../../text/edits';
 import {DEFAULT_FORMAT} from '../../text/encoding';
 import {History} from '../../text/history';
 import {getLanguageForFileName} from '../../text/languages/catalog';
+import {getSelectedLineRange} from '../../text/line_range';
 import {Emitter} from '../../utils/emitter';
 import {TaskQueue} from '../../utils/task_queue';
 import {createUuid} from '../../utils/uuid';
@@ -89,6 +92,7 @@ export class Tab {
       isEditable: computed,
       isLarge: computed,
       lineCount: computed,
+      selectedLines: computedStruct,
       hasUnsavedEdits: computed,
       isDirty: computed,
       update: action,
@@ -116,6 +120,14 @@ export class Tab {
 
   get lineCount() {
     return this.document?.lineCount ?? 1;
+  }
+
+  /** `{firstLineIndex, lastLineIndex, isCursor}` of a loaded tab. Typing within a line keeps it. */
+  get selectedLines() {
+    return {
+      ...getSelectedLineRange(this.document, this.selection),
+      isCursor: isEmptySelection(this.selection),
+    };
   }
 
   get hasUnsavedEdits() {
