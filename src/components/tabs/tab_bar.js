@@ -3,8 +3,9 @@ import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useReducedMotion,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
 import {getDirectoryQualifier} from '../../utils/file_names';
 import {clamp} from '../../utils/numbers';
@@ -24,7 +25,10 @@ export const TabBar = observer(function TabBar() {
   const {tabs, activeTab} = workspace;
   const {width: windowWidth} = useWindowDimensions();
   const scrollRef = useAnimatedRef();
-  const scrollX = useScrollOffset(scrollRef);
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => {
+    scrollX.set(event.contentOffset.x);
+  });
   const isMotionReduced = useReducedMotion();
   const [scrollWidth, setScrollWidth] = useState(0);
   const [widthsById, setWidthsById] = useState({});
@@ -92,6 +96,7 @@ export const TabBar = observer(function TabBar() {
     <View style={styles.bar}>
       <Animated.ScrollView
         ref={scrollRef}
+        onScroll={handleScroll}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
