@@ -109,9 +109,10 @@ export class Loader {
         tab.update({fileError: null, conflict: null});
       } else if (!tab.isLoaded) {
         this.initializeTab(tab, version);
-      } else if (version.hash === tab.savedHash) {
-        tab.markSaved(version);
-      } else if (tab.hasUnsavedEdits && tab.hasContent(version.content)) {
+      } else if (
+        version.hash === tab.savedHash ||
+        (tab.hasUnsavedEdits && tab.hasContent(version.content))
+      ) {
         tab.markSaved(version);
       } else {
         await this.adoptVersion(tab, version, () => !tab.hasUnsavedEdits);

@@ -9,7 +9,7 @@ const DRAFT_INTERVAL_MS = 2000;
 /** Keeps the tabs, their order and their drafts in the database, and restores them. */
 export class Session {
   queue = new TaskQueue();
-  storedLayout = null;
+  latestLayout = null;
   /** Tabs whose draft failure the user has been told of. */
   failedTabs = new WeakSet();
 
@@ -87,9 +87,9 @@ export class Session {
   write() {
     return this.queue.run(async () => {
       const layout = this.getLayout();
-      if (!compareStructural(layout, this.storedLayout)) {
-        const isWritten = await this.layoutRecord.write(layout);
-        this.storedLayout = isWritten ? layout : null;
+      if (!compareStructural(layout, this.latestLayout)) {
+        this.latestLayout = layout;
+        await this.layoutRecord.write(layout);
       }
       await Promise.all(this.workspace.tabs.map(tab => this.writeTab(tab)));
       await this.tabStorage

@@ -1,11 +1,9 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {isEmptySelection} from '../../text/edits';
 import {ENCODINGS} from '../../text/encoding';
 import {LANGUAGES} from '../../text/languages/catalog';
 import {LINE_ENDINGS} from '../../text/line_endings';
-import {getSelectedLineRange} from '../../text/line_range';
 import {getPosition} from '../../text/position';
 import {RADIUS, TOUCH_TARGET_SIZE} from '../../theme/metrics';
 import {formatCount, formatNumber} from '../../utils/numbers';
@@ -27,13 +25,10 @@ function useHeight() {
 }
 
 /** Returns `{text, spokenText}` for the cursor or the selected lines. */
-function describeSelection({document, selection}) {
-  const {firstLineIndex, lastLineIndex} = getSelectedLineRange(
-    document,
-    selection,
-  );
+function describeSelection({document, selection, selectedLines}) {
+  const {firstLineIndex, lastLineIndex, isCursor} = selectedLines;
   const hasWholeLine = selection.end > document.getLineEnd(firstLineIndex);
-  if (!isEmptySelection(selection) && hasWholeLine) {
+  if (!isCursor && hasWholeLine) {
     const text = `${formatCount(lastLineIndex - firstLineIndex + 1, 'line')} selected`;
     return {text, spokenText: `${text}, from line ${firstLineIndex + 1}`};
   }
